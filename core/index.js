@@ -1,0 +1,1 @@
+export { calculateItemValue } from './valuation/itemValue.js';

@@ -1,0 +1,9 @@
+import { roundToCents } from '../money/cents.js';
+import { calculateUnitCostEur } from './itemValue.js';
+
+/** Returns the realized result of `sale` in euro cents, at the rate of the sale date. */
+export function calculateSaleGain(sale, item) {
+  const proceedsCents = roundToCents(sale.proceeds / (sale.currencyUnitsPerEur ?? 1));
+  const costCents = roundToCents(calculateUnitCostEur(item) * sale.quantity);
+  return { proceedsCents, costCents, gainCents: proceedsCents - costCents };
+}
