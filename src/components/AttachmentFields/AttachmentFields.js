@@ -1,0 +1,3 @@
+export function AttachmentFields() {
+  return null;
+}

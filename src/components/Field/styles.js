@@ -1,0 +1,55 @@
+import { createThemedStyles } from '../../theme/theme.js';
+import {
+  FONTS,
+  INPUT_HEIGHT,
+  RADIUS,
+  SPACING,
+  TEXT_VARIANTS,
+  TOUCH_TARGET_SIZE,
+} from '../../theme/tokens.js';
+
+export const useStyles = createThemedStyles((colors) => ({
+  field: { gap: 6 },
+  box: {
+    minHeight: INPUT_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1.5,
+    borderColor: colors.border,
+    borderRadius: RADIUS.input,
+    backgroundColor: colors.surface,
+  },
+  focused: { borderColor: colors.primary },
+  invalid: { borderColor: colors.loss },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    fontFamily: FONTS.medium,
+    fontSize: TEXT_VARIANTS.row.fontSize,
+    includeFontPadding: false,
+    color: colors.text,
+  },
+  emptyInput: { fontFamily: FONTS.regular },
+  multilineInput: { minHeight: 88, paddingVertical: SPACING.md, verticalAlign: 'top' },
+  quantityInput: { paddingHorizontal: 0, textAlign: 'center', fontFamily: FONTS.semibold },
+  selectBox: { gap: SPACING.xs, paddingHorizontal: SPACING.md },
+  selectValue: { flex: 1 },
+  searchIcon: { marginLeft: SPACING.md, marginRight: -SPACING.xs },
+  unit: { marginRight: SPACING.md },
+  unitButton: {
+    minHeight: TOUCH_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: SPACING.md,
+  },
+  fieldButton: {
+    width: TOUCH_TARGET_SIZE,
+    height: TOUCH_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+}));

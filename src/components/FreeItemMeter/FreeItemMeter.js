@@ -1,0 +1,3 @@
+export function FreeItemMeter() {
+  return null;
+}

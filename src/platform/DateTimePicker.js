@@ -1,0 +1,59 @@
+import NativeDateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { Button } from '../components/Button/Button.js';
+import { Sheet } from '../components/Sheet/Sheet.js';
+import { useAppTheme } from '../hooks/usePreferences.js';
+
+function AndroidDateTimePicker({ mode, value, minimumDate, maximumDate, onConfirm, onClose }) {
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode,
+      value,
+      minimumDate,
+      maximumDate,
+      is24Hour: true,
+      onDismiss: onClose,
+      onValueChange(event, date) {
+        onClose();
+        onConfirm(date);
+      },
+    }),
+  );
+  useEffect(() => {
+    openDialog();
+  }, []);
+  return null;
+}
+
+function IosDateTimePicker({ title, value, onConfirm, onClose, ...pickerProps }) {
+  const { t, i18n } = useTranslation();
+  const { isDark } = useAppTheme();
+  const [selectedDate, setSelectedDate] = useState(value);
+
+  function confirmSelection() {
+    onClose();
+    onConfirm(selectedDate);
+  }
+
+  return (
+    <Sheet isOpen title={title} onClose={onClose}>
+      <NativeDateTimePicker
+        display="spinner"
+        locale={i18n.language === 'it' ? 'it-IT' : 'en-GB'}
+        themeVariant={isDark ? 'dark' : 'light'}
+        value={selectedDate}
+        onValueChange={(event, date) => setSelectedDate(date)}
+        style={{ alignSelf: 'center' }}
+        {...pickerProps}
+      />
+      <Button label={t('common.done')} onPress={confirmSelection} />
+    </Sheet>
+  );
+}
+
+/** Open while mounted. `mode` is 'date' or 'time'; `value` and the result are Date objects. */
+export const DateTimePicker = Platform.OS === 'android' ? AndroidDateTimePicker : IosDateTimePicker;

@@ -1,0 +1,65 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { ScreenStatusBar } from '../../components/Screen/ScreenStatusBar.js';
+import { useBackHandler } from '../../hooks/useBackHandler.js';
+import { useDisclosure } from '../../hooks/useDisclosure.js';
+import { DashboardScreen } from '../Dashboard/DashboardScreen.js';
+import { ItemsScreen } from '../Items/ItemsScreen.js';
+import { SettingsScreen } from '../Settings/SettingsScreen.js';
+import { ToolsScreen } from '../Tools/ToolsScreen.js';
+import { AddSheet } from './AddSheet.js';
+import { BottomBar } from './BottomBar.js';
+import { useStyles } from './styles.js';
+
+/** Route params: `tab`, and `typeGroup`, the Items tab's type filter. */
+export function MainScreen({ navigation, route }) {
+  const styles = useStyles();
+  const addSheet = useDisclosure();
+  const isFocused = useIsFocused();
+  const activeTab = route.params?.tab ?? 'dashboard';
+  const selectTab = (tab) => navigation.setParams({ tab });
+  useBackHandler(isFocused && activeTab !== 'dashboard', () => selectTab('dashboard'));
+
+  return (
+    <View style={styles.container}>
+      <ScreenStatusBar isOnHero={activeTab === 'dashboard'} />
+      <View style={styles.container}>
+        <TabPanel isActive={activeTab === 'dashboard'}>
+          <DashboardScreen />
+        </TabPanel>
+        <TabPanel isActive={activeTab === 'items'}>
+          <ItemsScreen isActive={isFocused && activeTab === 'items'} />
+        </TabPanel>
+        <TabPanel isActive={activeTab === 'tools'}>
+          <ToolsScreen />
+        </TabPanel>
+        <TabPanel isActive={activeTab === 'settings'}>
+          <SettingsScreen />
+        </TabPanel>
+      </View>
+      <BottomBar activeTab={activeTab} onSelectTab={selectTab} onAdd={addSheet.open} />
+      <AddSheet isOpen={addSheet.isOpen} onClose={addSheet.close} />
+    </View>
+  );
+}
+
+/** Mounts a tab on first use and keeps it laid out, which preserves its scroll position. */
+function TabPanel({ isActive, children }) {
+  const styles = useStyles();
+  const [isMounted, setIsMounted] = useState(isActive);
+  if (isActive && !isMounted) {
+    setIsMounted(true);
+  }
+  return (
+    isMounted && (
+      <View
+        aria-hidden={!isActive}
+        collapsable={false}
+        style={[styles.panel, !isActive && styles.inactivePanel]}
+      >
+        {children}
+      </View>
+    )
+  );
+}

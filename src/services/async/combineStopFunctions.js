@@ -1,0 +1,3 @@
+export function combineStopFunctions(stopFunctions) {
+  return () => stopFunctions.forEach((stopTask) => stopTask());
+}

@@ -1,0 +1,8 @@
+/** Returns a document's data with `syncedAt` in epoch ms, or undefined if it does not exist. */
+export function readRecord(snapshot) {
+  const record = snapshot.data();
+  if (record?.syncedAt) {
+    record.syncedAt = record.syncedAt.toMillis();
+  }
+  return record;
+}

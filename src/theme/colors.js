@@ -1,0 +1,81 @@
+/** Colors that are the same in every theme. */
+export const BRAND_COLORS = {
+  navy: '#0D2847',
+  white: '#FFFFFF',
+  chartGold: '#E3C15B',
+  heroGradient: ['#0D2847', '#1C467C'],
+  goldGradient: ['#D4AF37', '#F4DE8E'],
+  metalGradient: ['#F8E7A1', '#E3C15B', '#B8860B'],
+  engraving: '#85620A',
+};
+
+export const LIGHT_COLORS = {
+  background: '#F4F6FA',
+  surface: '#FFFFFF',
+  surfaceTint: '#E8EEF7',
+  border: '#E5E8EE',
+  outline: '#858F9F',
+  text: '#1A1D23',
+  textMuted: '#5F6673',
+  primary: '#1C467C',
+  onPrimary: '#FFFFFF',
+  gain: '#047857',
+  gainBackground: '#E2F5EC',
+  loss: '#B91C1C',
+  lossBackground: '#FCEAEA',
+  accentText: '#85620A',
+  accentBackground: '#FBF3DA',
+  shadow: 'rgba(13, 40, 71, 0.07)',
+  series: {
+    gold: '#D4AF37',
+    silver: '#8391A5',
+    platinum: '#6C93D6',
+    palladium: '#C77B3B',
+    bitcoin: '#2A5A9E',
+  },
+  typeGroups: {
+    sovereign: '#D4AF37',
+    bar: '#1C467C',
+    krugerrand: '#C77B3B',
+    marengo: '#6C93D6',
+    maple_leaf: '#A9B4C4',
+    american_eagle: '#3F9C8F',
+    other_coin: '#8A6FB8',
+    custom: '#B5586C',
+  },
+};
+
+export const DARK_COLORS = {
+  background: '#0A1424',
+  surface: '#13223A',
+  surfaceTint: '#1B3050',
+  border: '#22344F',
+  outline: '#62748F',
+  text: '#F1F4F9',
+  textMuted: '#9DABC0',
+  primary: '#E3C15B',
+  onPrimary: '#0D2847',
+  gain: '#6EE7B7',
+  gainBackground: '#10382F',
+  loss: '#FCA5A5',
+  lossBackground: '#43202A',
+  accentText: '#E3C15B',
+  accentBackground: '#33301F',
+  shadow: 'rgba(0, 0, 0, 0)',
+  series: { ...LIGHT_COLORS.series, silver: '#B4C0D2', bitcoin: '#6FA5F2' },
+  typeGroups: { ...LIGHT_COLORS.typeGroups, bar: '#3D6DB8', marengo: '#9DBBF0' },
+};
+
+/** For content on the navy gradient, in both themes. */
+export const HERO_COLORS = {
+  ...DARK_COLORS,
+  background: 'transparent',
+  surface: 'rgba(255, 255, 255, 0.1)',
+  surfaceTint: 'rgba(255, 255, 255, 0.13)',
+  border: 'rgba(255, 255, 255, 0.16)',
+  text: '#FFFFFF',
+  textMuted: '#BCCBE2',
+  gainBackground: 'rgba(110, 231, 183, 0.15)',
+  lossBackground: 'rgba(67, 32, 42, 0.6)',
+  accentBackground: 'rgba(13, 40, 71, 0.6)',
+};
