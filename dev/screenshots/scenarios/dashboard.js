@@ -1,0 +1,7 @@
+export const SCREENSHOTS = [
+  {
+    name: 'add-sheet',
+    scenario: {},
+    interact: ({ pressButton, t }) => pressButton(t('common.add')),
+  },
+];
