@@ -11,6 +11,7 @@ export function createAccount({ id, email, createdAt, billingAccountToken }) {
     trialEndsAt: null,
     premiumEndsAt: null,
     isAutoRenewing: false,
+    subscription: null,
     twoFactorEnabled: false,
     twoFactorEmail: null,
     sessionsValidAfter: 0,

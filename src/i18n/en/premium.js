@@ -1,3 +1,175 @@
-export const messages = {};
+export const messages = {
+  plan: {
+    features: {
+      unlimitedItems: 'Unlimited items',
+      priceAlerts: 'Price alerts',
+      widget: 'Widgets',
+      invoiceScan: 'Invoice scan',
+      spreadsheetImport: 'Spreadsheet import',
+      pdfExport: 'PDF export',
+      taxSummary: 'Tax summary',
+    },
+    phases: {
+      free: { title: 'Free plan', summary: 'Up to {{limit}} items, valued at the live price' },
+      trial: {
+        title: 'Premium trial',
+        summary_one: 'Less than a day left in your trial',
+        summary_other: '{{count}} days left in your trial',
+      },
+      trialEnded: { title: 'Free plan', summary: 'Your trial ended on {{date}}' },
+      renewing: { title: 'Premium', summary: 'Renews on {{date}}' },
+      renewalPending: {
+        title: 'Premium',
+        summary: 'Everything stays unlocked while we confirm your renewal.',
+      },
+      renewalUnconfirmed: {
+        title: 'Renewal not confirmed',
+        summary: 'We haven’t been able to check your renewal. Premium returns as soon as we can.',
+      },
+      cancelled: { title: 'Premium', summary: 'Ends on {{date}} and will not renew' },
+      gracePeriod: {
+        title: 'Premium',
+        summary: 'Your payment failed. Update it in {{store}} by {{date}} to keep Premium.',
+      },
+      onHold: {
+        title: 'Premium on hold',
+        summary: 'Your payment failed. Update it in {{store}} and Premium returns.',
+      },
+      paused: { title: 'Premium paused', summary: 'Resume it in {{store}} whenever you like.' },
+      premiumEnded: { title: 'Free plan', summary: 'Premium ended on {{date}}' },
+      refunded: { title: 'Free plan', summary: 'Premium was refunded on {{date}}' },
+    },
+    outcomes: {
+      subscribed: 'Premium is active on this account.',
+      pending: 'Your purchase is waiting for approval. Premium unlocks as soon as it goes through.',
+      cancelled: 'Purchase cancelled. You have not been charged.',
+      nothingToRestore:
+        'Nothing to restore. The store account on this phone has no active subscription.',
+    },
+    meter: {
+      usage: '{{itemCount}} of {{limit}} free items',
+      explanation: 'The free plan is full. Selling out or deleting an item makes room for another.',
+      upgrade: 'Go unlimited',
+      overLimit: {
+        usage: '{{itemCount}} items · free limit {{limit}}',
+        explanation: 'You can still view, edit and sell them all. Adding more needs Premium.',
+      },
+    },
+    notice: {
+      trialReminder: 'After that you pay nothing and keep every item.',
+      trialEnded: 'Your trial has ended',
+      premiumEnded: 'Premium has ended',
+      whatStays: 'Every item stays, with its live value. You can still edit, sell and back up.',
+      whatPauses:
+        'Price alerts and widgets are paused. Imports, PDF export, the tax summary and adding past {{limit}} items need Premium.',
+      dismiss: 'Got it',
+      updatePayment: 'Update',
+    },
+    billingPeriods: { yearly: 'Yearly', monthly: 'Monthly' },
+    stores: { apple: 'the App Store', google: 'Google Play' },
+    trialOffer: 'Try Premium free for {{dayCount}} days',
+    trialProgress: 'Trial time left',
+    cardHint: 'Opens your subscription',
+    seePlans: 'See plans',
+    manage: 'Manage in {{store}}',
+    restore: 'Restore purchase',
+    restoring: 'Restoring…',
+  },
+  paywall: {
+    headlines: {
+      general: 'Do more with\nZecchino Premium',
+      trial: 'Keep Premium\nafter your trial',
+      unlimitedItems: 'Room for every\ncoin and bar',
+      priceAlerts: 'Know when gold\nreaches your price',
+      widget: 'Your gold on\nyour home screen',
+      invoiceScan: 'Snap the invoice,\nskip the typing',
+      spreadsheetImport: 'Bring your whole\nspreadsheet along',
+      pdfExport: 'Your holdings,\nready to print',
+      taxSummary: 'Your tax year,\nadded up for you',
+    },
+    introductions: {
+      general: 'One plan unlocks everything:',
+      unlimitedItems: 'Premium lifts the {{limit}}-item limit, and adds:',
+      priceAlerts: 'Price alerts come with Premium, along with:',
+      widget: 'Widgets come with Premium, along with:',
+      invoiceScan: 'Invoice scan comes with Premium, along with:',
+      spreadsheetImport: 'Import comes with Premium, along with:',
+      pdfExport: 'PDF export comes with Premium, along with:',
+      taxSummary: 'Tax summaries come with Premium, along with:',
+    },
+    timeline: {
+      today: 'Today',
+      start: 'Everything unlocks. No card needed.',
+      reminder: 'We remind you that two days are left.',
+      end: 'The trial ends. You pay nothing and keep every item.',
+    },
+    offers: {
+      yearly: {
+        description: '{{pricePerMonth}} a month',
+        subscribe: 'Subscribe for {{price}} a year',
+        terms:
+          'Renews at {{price}} a year until you cancel in {{store}}, at least 24 hours before renewal.',
+      },
+      monthly: {
+        description: 'Billed every month',
+        subscribe: 'Subscribe for {{price}} a month',
+        terms:
+          'Renews at {{price}} a month until you cancel in {{store}}, at least 24 hours before renewal.',
+      },
+    },
+    storeUnreachable: {
+      title: 'Couldn’t reach {{store}}',
+      message: 'Prices are not available right now. Check your connection and try again.',
+    },
+    saving: 'Save {{savingPct}}%',
+    startsToday: 'Billing starts today, not when your trial ends.',
+    startTrial: 'Start {{dayCount}}-day free trial',
+    trialStarted: 'Premium is yours until {{date}}',
+    showOffers: 'See plans and prices',
+    showTrial: 'Try it free first',
+    loadingPrices: 'Loading prices',
+    checkAgain: 'Check again',
+    success: 'Welcome to Premium',
+    terms: 'Terms',
+    privacy: 'Privacy',
+  },
+  subscription: {
+    title: 'Subscription',
+    state: 'Status',
+    states: {
+      renewing: 'Active',
+      renewalPending: 'Confirming renewal',
+      renewalUnconfirmed: 'Not confirmed',
+      cancelled: 'Cancelled',
+      gracePeriod: 'Payment failed',
+      onHold: 'Payment failed',
+      paused: 'Paused',
+    },
+    billingPeriod: 'Plan',
+    renewalDate: 'Renewal date',
+    premiumUntil: 'Premium until',
+    suspendedSince: 'Since',
+    trialEnd: 'Trial ends',
+    afterTrial: 'After that',
+    noCharge: 'Free plan, no charge',
+    manageHint: 'Change how you pay, or cancel',
+    restoreHint: 'If you have paid and don’t see Premium',
+    features: 'Included in Premium',
+    dataStays: 'Without Premium you keep every item, and can still edit, sell and back them up.',
+    lastKnownPlan: 'We can’t check your plan right now, so the last known one applies.',
+    tryPremium: 'Try Premium free',
+  },
+};
 
-export const errors = {};
+export const errors = {
+  trialAlreadyUsed: 'This account has already had its free trial.',
+  storeUnavailable: 'Couldn’t reach the store. Check your connection and try again.',
+  billingUnavailable: 'Subscriptions are not available right now. You have not been charged.',
+  purchasesNotAllowed:
+    'This phone can’t make purchases. Check its store account, payment method and restrictions.',
+  purchaseFailed: 'The purchase didn’t go through. Check your payment method and try again.',
+  purchaseUnconfirmed:
+    'We couldn’t confirm your purchase yet. No need to pay again: we retry each time you open Zecchino.',
+  purchaseOwnedByAnotherAccount:
+    'This subscription belongs to another Zecchino account. Sign in to that account to use it.',
+};

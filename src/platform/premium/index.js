@@ -1,1 +1,3 @@
-export const premiumPlatform = {};
+import { appStore } from './appStore.js';
+
+export const premiumPlatform = { appStore };

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { BillingNotice } from '../../components/BillingNotice/BillingNotice.js';
+import { ListCard } from '../../components/Card/ListCard.js';
+import { Icon } from '../../components/Icon/Icon.js';
+import { ListRow } from '../../components/ListRow/ListRow.js';
+import { useBilling, useSubscription } from '../../hooks/useBilling.js';
+import { useTheme } from '../../theme/theme.js';
+
+export function StoreActions({ canManage }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { storeName, manage } = useSubscription();
+  const { restore, runningAction, outcome, error } = useBilling();
+  return (
+    <>
+      <ListCard>
+        {canManage && (
+          <ListRow
+            icon="credit-card-outline"
+            title={t('plan.manage', { store: storeName })}
+            subtitle={t('subscription.manageHint')}
+            trailing={<Icon name="open-in-new" size={18} color="textMuted" />}
+            onPress={manage}
+          />
+        )}
+        <ListRow
+          icon="restore"
+          title={t('plan.restore')}
+          subtitle={t('subscription.restoreHint')}
+          trailing={runningAction ? <ActivityIndicator color={colors.primary} /> : undefined}
+          aria-busy={Boolean(runningAction)}
+          onPress={restore}
+        />
+      </ListCard>
+      <BillingNotice outcome={outcome} error={error} />
+    </>
+  );
+}
