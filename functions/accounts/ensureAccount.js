@@ -17,7 +17,7 @@ export async function ensureAccount({ firestore, clock }, { userId, authUser, to
   const account = await firestore.runTransaction(async (transaction) => {
     const snapshot = await transaction.get(accountReference);
     if (snapshot.exists) {
-      return snapshot.data();
+      return applyAuthRevocation(transaction, snapshot, authUser);
     }
     const newAccount = createAccount({
       id: userId,
@@ -35,6 +35,20 @@ export async function ensureAccount({ firestore, clock }, { userId, authUser, to
   });
 
   return { sessionStatus: getSessionStatus(account, token), serverTimeMs: clock.now() };
+}
+
+/**
+ * Changing or resetting the password revokes refresh tokens, but ID tokens last up to an hour more.
+ * Copying the revocation time to the account makes the session guards reject those too.
+ */
+function applyAuthRevocation(transaction, snapshot, authUser) {
+  const account = snapshot.data();
+  const sessionsValidAfter = Date.parse(authUser.tokensValidAfterTime);
+  if (sessionsValidAfter > account.sessionsValidAfter) {
+    transaction.update(snapshot.ref, { sessionsValidAfter });
+    return { ...account, sessionsValidAfter };
+  }
+  return account;
 }
 
 function buildInitialSettings({ language, timezone }) {

@@ -18,14 +18,23 @@ export function getSessionStatus(account, token) {
   return 'valid';
 }
 
-/** The session guard. Returns the caller's account, or throws the session status as the code. */
-export async function requireValidSession({ firestore }, token) {
+async function requireSessionStatus({ firestore }, token, acceptedStatuses) {
   const account = (await firestore.doc(getAccountPath(token.uid)).get()).data();
   const sessionStatus = getSessionStatus(account, token);
-  if (sessionStatus !== 'valid') {
+  if (!acceptedStatuses.includes(sessionStatus)) {
     throw new AppError(sessionStatus, `session status is ${sessionStatus}`);
   }
   return account;
+}
+
+/** The session guard. Returns the caller's account, or throws the session status as the code. */
+export function requireValidSession(context, token) {
+  return requireSessionStatus(context, token, ['valid']);
+}
+
+/** The session guard without the second factor. A revoked session cannot renew itself with a code. */
+export function requireFirstFactor(context, token) {
+  return requireSessionStatus(context, token, ['valid', 'secondFactorRequired']);
 }
 
 /** A deleted user's ID token stays valid for up to an hour, so this asks Firebase Auth. */

@@ -1,27 +1,47 @@
 import { createSlice } from '@reduxjs/toolkit';
 
+const INITIAL_STATE = {
+  /** 'signedOut', 'codeRequired' (between the password and the code) or 'signedIn'. */
+  status: 'signedOut',
+  userId: null,
+  email: null,
+  /** Why the last session ended, or null after a plain sign-out. */
+  endReason: null,
+  /** True while this device changes its own credentials. confirmSession waits meanwhile. */
+  isCheckSuspended: false,
+};
+
 const sessionSlice = createSlice({
   name: 'session',
-  initialState: { status: 'signedOut', userId: null, email: null, endReason: null },
+  initialState: INITIAL_STATE,
   reducers: {
+    signInCodeRequired: (state, { payload: { userId, email } }) => ({
+      ...INITIAL_STATE,
+      status: 'codeRequired',
+      userId,
+      email,
+    }),
     sessionStarted: (state, { payload: { userId, email } }) => ({
+      ...INITIAL_STATE,
       status: 'signedIn',
       userId,
       email,
-      endReason: null,
     }),
+    sessionCheckSuspended: (state) => ({ ...state, isCheckSuspended: true }),
+    sessionCheckResumed: (state) => ({ ...state, isCheckSuspended: false }),
     /** Every slice that holds a user's data resets on this action. */
-    sessionEnded: (state, { payload: endReason = null }) => ({
-      status: 'signedOut',
-      userId: null,
-      email: null,
-      endReason,
-    }),
+    sessionEnded: (state, { payload: endReason = null }) => ({ ...INITIAL_STATE, endReason }),
   },
 });
 
 export const sessionReducer = sessionSlice.reducer;
-export const { sessionStarted, sessionEnded } = sessionSlice.actions;
+export const {
+  signInCodeRequired,
+  sessionStarted,
+  sessionCheckSuspended,
+  sessionCheckResumed,
+  sessionEnded,
+} = sessionSlice.actions;
 
 export const selectSession = (state) => state.session;
 

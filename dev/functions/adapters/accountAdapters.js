@@ -1,3 +1,7 @@
+async function printMail({ to, subject, text }) {
+  console.log(`E-mail to ${to}: ${subject}\n${text.replaceAll('\n\n', '\n')}`);
+}
+
 export function createDevAccountAdapters() {
-  return {};
+  return { mailer: { sendMail: printMail } };
 }

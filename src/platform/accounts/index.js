@@ -1,1 +1,4 @@
-export const accountPlatform = {};
+import { appSwitcher } from './appSwitcher.js';
+import { biometrics } from './biometrics.js';
+
+export const accountPlatform = { appSwitcher, biometrics };

@@ -1,3 +1,48 @@
-export function SignInScreen() {
-  return null;
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SIGN_IN_SCHEMA } from '../../../core/account/credentialSchemas.js';
+import { AuthScreen } from '../../components/AuthScreen/AuthScreen.js';
+import { TextButton } from '../../components/Button/TextButton.js';
+import { EmailField } from '../../components/CredentialFields/EmailField.js';
+import { PasswordField } from '../../components/CredentialFields/PasswordField.js';
+import { SubmitFooter } from '../../components/CredentialFields/SubmitFooter.js';
+import { useCredentialForm } from '../../hooks/useCredentialForm.js';
+import { useSession, useSessionActions } from '../../hooks/useSession.js';
+
+export function SignInScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { endReason } = useSession();
+  const { signIn } = useSessionActions();
+  const passwordRef = useRef(null);
+  const form = useCredentialForm({
+    schema: SIGN_IN_SCHEMA,
+    initialValues: { email: '', password: '' },
+    onSubmit: signIn,
+  });
+
+  return (
+    <AuthScreen
+      heading={t([`auth.endReasons.${endReason}.heading`, 'auth.signIn.heading'])}
+      message={t([`auth.endReasons.${endReason}.message`, 'auth.signIn.message'])}
+      // After a session ends this is the only screen in the stack, so there is none to go back to.
+      onBack={() => navigation.popTo('Welcome')}
+      footer={<SubmitFooter form={form} variant="gold" label={t('auth.signIn.submit')} />}
+    >
+      <EmailField
+        {...form.getFieldProps('email')}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => passwordRef.current.focus()}
+      />
+      <PasswordField
+        {...form.getFieldProps('password')}
+        ref={passwordRef}
+        onSubmitEditing={form.submit}
+      />
+      <TextButton
+        label={t('auth.signIn.forgotPassword')}
+        onPress={() => navigation.navigate('PasswordReset', { email: form.values.email })}
+      />
+    </AuthScreen>
+  );
 }

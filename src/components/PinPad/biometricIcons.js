@@ -1,0 +1,1 @@
+export const BIOMETRIC_ICONS = { fingerprint: 'fingerprint', face: 'face-recognition' };

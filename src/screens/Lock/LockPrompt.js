@@ -1,0 +1,48 @@
+import { Banner } from '../../components/Banner/Banner.js';
+import { Button } from '../../components/Button/Button.js';
+import { EmptyState } from '../../components/EmptyState/EmptyState.js';
+import { Icon } from '../../components/Icon/Icon.js';
+import { Column } from '../../components/Layout/Layout.js';
+import { Rosette } from '../../components/Rosette/Rosette.js';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useErrorText } from '../../hooks/useErrorText.js';
+import { styles } from './styles.js';
+
+/** A full-screen question. Sheets and toasts are below the lock, so it cannot use them. */
+export function LockPrompt({
+  icon,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+  onCancel,
+}) {
+  const getErrorText = useErrorText();
+  const answer = useAsyncAction((handleAnswer) => handleAnswer(), { showsErrorInline: true });
+  return (
+    <>
+      <Column justify="center" style={styles.prompt}>
+        <EmptyState
+          title={title}
+          message={message}
+          illustration={
+            <Rosette size={240}>
+              <Icon name={icon} size={56} />
+            </Rosette>
+          }
+        />
+      </Column>
+      <Column gap="md">
+        {answer.error && <Banner tone="error" message={getErrorText(answer.error)} />}
+        <Button
+          variant="gold"
+          label={confirmLabel}
+          isLoading={answer.isRunning}
+          onPress={() => answer.run(onConfirm)}
+        />
+        <Button variant="secondary" label={cancelLabel} onPress={() => answer.run(onCancel)} />
+      </Column>
+    </>
+  );
+}
