@@ -3,7 +3,9 @@ import { PREMIUM_FEATURES } from '../../../core/plan/plan.js';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
 import { AppText } from '../AppText/AppText.js';
 import { Icon } from '../Icon/Icon.js';
-import { Row } from '../Layout/Layout.js';
+import { Column, Row } from '../Layout/Layout.js';
+
+const SHRINKABLE_STYLE = { flexShrink: 1 };
 
 const ICONS_BY_FEATURE = {
   unlimitedItems: 'infinity',
@@ -15,18 +17,31 @@ const ICONS_BY_FEATURE = {
   taxSummary: 'calculator-variant-outline',
 };
 
-/** Lists the Premium features, except `excludedFeature`. */
+/** Lists the Premium features, except `excludedFeature`, in two columns where they fit. */
 export function FeatureGrid({ excludedFeature }) {
-  const { t } = useTranslation();
-  const cellStyle = { width: useIsCompactLayout() ? '100%' : '50%' };
+  const features = PREMIUM_FEATURES.filter((feature) => feature !== excludedFeature);
+  if (useIsCompactLayout()) {
+    return <FeatureColumn features={features} />;
+  }
+  const rowCount = Math.ceil(features.length / 2);
   return (
-    <Row canWrap style={{ columnGap: 0, rowGap: 10 }}>
-      {PREMIUM_FEATURES.filter((feature) => feature !== excludedFeature).map((feature) => (
-        <Row key={feature} style={cellStyle}>
+    <Row align="flex-start" justify="space-around">
+      <FeatureColumn features={features.slice(0, rowCount)} />
+      <FeatureColumn features={features.slice(rowCount)} />
+    </Row>
+  );
+}
+
+function FeatureColumn({ features }) {
+  const { t } = useTranslation();
+  return (
+    <Column gap="md" style={SHRINKABLE_STYLE}>
+      {features.map((feature) => (
+        <Row key={feature}>
           <Icon name={ICONS_BY_FEATURE[feature]} size={20} color="accentText" />
-          <AppText style={{ flexShrink: 1 }}>{t(`plan.features.${feature}`)}</AppText>
+          <AppText style={SHRINKABLE_STYLE}>{t(`plan.features.${feature}`)}</AppText>
         </Row>
       ))}
-    </Row>
+    </Column>
   );
 }

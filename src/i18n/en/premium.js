@@ -101,7 +101,7 @@ export const messages = {
       today: 'Today',
       start: 'Everything unlocks. No card needed.',
       reminder: 'We remind you that two days are left.',
-      end: 'The trial ends. You pay nothing and keep every item.',
+      end: 'The trial ends. You pay nothing and keep all of your items.',
     },
     offers: {
       yearly: {
@@ -153,7 +153,7 @@ export const messages = {
     afterTrial: 'After that',
     noCharge: 'Free plan, no charge',
     manageHint: 'Change how you pay, or cancel',
-    restoreHint: 'If you have paid and don’t see Premium',
+    restoreHint: 'If you have already subscribed',
     features: 'Included in Premium',
     dataStays: 'Without Premium you keep every item, and can still edit, sell and back them up.',
     lastKnownPlan: 'We can’t check your plan right now, so the last known one applies.',

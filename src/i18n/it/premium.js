@@ -96,12 +96,12 @@ export const messages = {
     },
     introductions: {
       general: 'Un solo piano sblocca tutto:',
-      unlimitedItems: 'Premium toglie il limite di {{limit}} oggetti e aggiunge:',
+      unlimitedItems: 'Con Premium superi i {{limit}} oggetti, e in più hai:',
       priceAlerts: 'Premium include gli avvisi di prezzo, e anche:',
       widget: 'Premium include i widget, e anche:',
       invoiceScan: 'Premium include la scansione fatture, e anche:',
       spreadsheetImport: 'Premium include l’importazione, e anche:',
-      pdfExport: 'Premium include l’esportazione in PDF, e anche:',
+      pdfExport: 'Premium include il report in PDF, e anche:',
       taxSummary: 'Premium include il riepilogo fiscale, e anche:',
     },
     timeline: {
@@ -160,7 +160,7 @@ export const messages = {
     afterTrial: 'Dopo',
     noCharge: 'Nessun addebito',
     manageHint: 'Cambia metodo di pagamento o disdici',
-    restoreHint: 'Se hai pagato e non vedi Premium',
+    restoreHint: 'Se hai già un abbonamento',
     features: 'Incluso in Premium',
     dataStays:
       'Senza Premium tieni tutti gli oggetti e puoi ancora modificarli, venderli e farne il backup.',

@@ -3,13 +3,11 @@ import { AppText } from '../../components/AppText/AppText.js';
 import { Badge } from '../../components/Badge/Badge.js';
 import { ItemArt } from '../../components/ItemArt/ItemArt.js';
 import { Column } from '../../components/Layout/Layout.js';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
 
 const PHASES_WITH_BADGE = ['trial', 'trialEnded', 'premiumEnded'];
 
-export function Headline({ feature, status }) {
+export function Headline({ feature, status, isCompact }) {
   const { t } = useTranslation();
-  const isCompact = useIsCompactLayout();
   const subject = feature ?? (status.phase === 'trial' ? 'trial' : 'general');
   return (
     <Column gap="sm" align="center">

@@ -31,19 +31,17 @@ export function OfferOption({ offer, isSelected, onSelect }) {
     >
       <CheckMark isChecked={isSelected} />
       <Column isFlexible>
-        <Row canWrap justify="space-between">
+        <Row canWrap>
           <AppText variant="row" weight="semibold">
             {t(`plan.billingPeriods.${billingPeriod}`)}
           </AppText>
-          <AppText variant="heading">{displayPrice}</AppText>
-        </Row>
-        <Row canWrap gap="xs" justify="space-between">
-          <AppText variant="caption" color="textMuted">
-            {t(`paywall.offers.${billingPeriod}.description`, { pricePerMonth })}
-          </AppText>
           {savingPct > 0 && <Badge label={t('paywall.saving', { savingPct })} tone="warning" />}
         </Row>
+        <AppText variant="caption" color="textMuted">
+          {t(`paywall.offers.${billingPeriod}.description`, { pricePerMonth })}
+        </AppText>
       </Column>
+      <AppText variant="heading">{displayPrice}</AppText>
     </Touchable>
   );
 }

@@ -14,7 +14,7 @@ export function TrialTimeline() {
   const nowMs = useNowMs();
   const formatDay = (dayOffset) => formatInstant(nowMs + dayOffset * DAY_MS, 'dayLongMonth');
   return (
-    <Card gap="sm">
+    <Card>
       <TimelineStep
         icon="lock-open-variant-outline"
         title={t('paywall.timeline.today')}

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Banner } from '../../components/Banner/Banner.js';
 import { BillingNotice } from '../../components/BillingNotice/BillingNotice.js';
 import { Screen } from '../../components/Screen/Screen.js';
@@ -13,6 +14,8 @@ import { ManageAction, OfferActions, TrialActions } from './PaywallActions.js';
 import { PaywallHeader } from './PaywallHeader.js';
 import { TrialTimeline } from './TrialTimeline.js';
 
+const MIN_REGULAR_HEIGHT = 760;
+
 /** Returns 'manage', 'trial' or 'offers'. Selling to a subscriber could bill the user twice. */
 function getMode(status, preferredMode) {
   if (status.hasSubscription) {
@@ -24,7 +27,8 @@ function getMode(status, preferredMode) {
 export function UpgradeView({ feature, status }) {
   const billing = useBilling();
   const catalog = useOffers();
-  const isCompact = useIsCompactLayout();
+  const { height } = useWindowDimensions();
+  const isCompact = useIsCompactLayout() || height < MIN_REGULAR_HEIGHT;
   const [preferredMode, setPreferredMode] = useState('trial');
   const mode = getMode(status, preferredMode);
 
@@ -51,12 +55,12 @@ export function UpgradeView({ feature, status }) {
 
   return (
     <Screen header={header} footer={footer}>
-      <Headline feature={feature} status={status} />
+      <Headline feature={feature} status={status} isCompact={isCompact} />
       {!isCompact && <Features feature={feature} />}
       {mode === 'trial' && <TrialTimeline />}
       {mode === 'offers' && <OfferList catalog={catalog} isOnTrial={status.plan === 'trial'} />}
       {mode === 'manage' && <Banner title={status.title} message={status.summary} />}
-      {/* In one column, the features would push the prices off the screen. */}
+      {/* On a small screen, features above the prices would push those out of view. */}
       {isCompact && <Features feature={feature} />}
     </Screen>
   );

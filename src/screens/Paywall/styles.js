@@ -6,7 +6,7 @@ export const OFFER_HEIGHT = 68;
 export const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1 },
   header: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.xs },
-  features: { paddingBottom: SPACING.xs },
+  features: { paddingBottom: SPACING.sm },
   offer: {
     minHeight: OFFER_HEIGHT,
     flexDirection: 'row',
