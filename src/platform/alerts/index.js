@@ -1,1 +1,3 @@
-export const alertPlatform = {};
+import { pushNotifications } from './pushNotifications.js';
+
+export const alertPlatform = { pushNotifications };

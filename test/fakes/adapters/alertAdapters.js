@@ -1,3 +1,5 @@
-export function createFakeAlertAdapters() {
-  return {};
+import { createFakePushGateway } from '../createFakePushGateway.js';
+
+export function createFakeAlertAdapters(baseContext) {
+  return { pushGateway: createFakePushGateway(baseContext) };
 }

@@ -1,3 +1,5 @@
-export function createFakePriceAdapters() {
-  return {};
+import { createFakePriceFeed } from '../createFakePriceFeed.js';
+
+export function createFakePriceAdapters({ clock }) {
+  return { priceFeed: createFakePriceFeed(clock) };
 }

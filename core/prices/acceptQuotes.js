@@ -1,0 +1,53 @@
+import { MINUTE_MS } from '../dates/calendarDate.js';
+
+const MAX_UNCONFIRMED_CHANGE = 0.2;
+
+// A quote from the future would make every later, correct quote look out of order.
+const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
+
+export function isValidQuote({ value, quotedAt }, nowMs) {
+  return (
+    Number.isFinite(value) && value > 0 && quotedAt > 0 && quotedAt <= nowMs + MAX_CLOCK_SKEW_MS
+  );
+}
+
+/**
+ * Splits `fetchedQuotes` into the `acceptedQuotes` to publish and the `unconfirmedQuotes` to pass to
+ * the next call. A jump of over 20% is accepted only once a later quote agrees with it.
+ */
+export function acceptQuotes({ fetchedQuotes, publishedQuotes, unconfirmedQuotes, nowMs }) {
+  const result = { acceptedQuotes: {}, unconfirmedQuotes: { ...unconfirmedQuotes } };
+  for (const [seriesName, quote] of Object.entries(fetchedQuotes)) {
+    const publishedQuote = publishedQuotes[seriesName];
+    if (!isValidQuote(quote, nowMs) || (publishedQuote && !isNewerQuote(quote, publishedQuote))) {
+      continue;
+    }
+    const needsConfirmation = publishedQuote && isJump(publishedQuote, quote);
+    if (needsConfirmation && !isConfirmation(quote, unconfirmedQuotes[seriesName])) {
+      result.unconfirmedQuotes[seriesName] = quote;
+    } else {
+      result.acceptedQuotes[seriesName] = quote;
+      delete result.unconfirmedQuotes[seriesName];
+    }
+  }
+  return result;
+}
+
+// A source that gives only a date can revise its value without changing `quotedAt`.
+function isNewerQuote(quote, previousQuote) {
+  return quote.quotedAt === previousQuote.quotedAt
+    ? quote.value !== previousQuote.value
+    : quote.quotedAt > previousQuote.quotedAt;
+}
+
+function isJump(previousQuote, quote) {
+  return Math.abs(quote.value / previousQuote.value - 1) > MAX_UNCONFIRMED_CHANGE;
+}
+
+function isConfirmation(quote, unconfirmedQuote) {
+  return (
+    unconfirmedQuote !== undefined &&
+    isNewerQuote(quote, unconfirmedQuote) &&
+    !isJump(unconfirmedQuote, quote)
+  );
+}

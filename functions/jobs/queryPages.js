@@ -1,0 +1,52 @@
+const PAGE_SIZE = 200;
+
+/** Yields the documents of `query` in pages, so that memory and concurrency stay bounded. */
+async function* readPages(query) {
+  let page = await query.limit(PAGE_SIZE).get();
+  yield page.docs;
+  while (page.size === PAGE_SIZE) {
+    page = await query.startAfter(page.docs.at(-1)).limit(PAGE_SIZE).get();
+    yield page.docs;
+  }
+}
+
+/** Waits until all of `promises` have settled, then rejects with the first failure, if any. */
+export async function settleAll(promises) {
+  await Promise.allSettled(promises);
+  await Promise.all(promises);
+}
+
+/**
+ * Calls the async `handleSnapshot` for each document of `query`. A failure is thrown only after the
+ * last page, so that one user's document cannot block the others.
+ */
+export async function forEachMatch(query, handleSnapshot) {
+  const errors = [];
+  for await (const snapshots of readPages(query)) {
+    await settleAll(snapshots.map(handleSnapshot)).catch((error) => errors.push(error));
+  }
+  if (errors.length > 0) {
+    throw errors[0];
+  }
+}
+
+/** Calls `handleUser(userId)` once for each user who owns a document of `query`. */
+export function forEachOwner(query, handleUser) {
+  const handledUserIds = new Set();
+  return forEachMatch(query, async (snapshot) => {
+    const userId = getOwnerId(snapshot);
+    if (!handledUserIds.has(userId)) {
+      handledUserIds.add(userId);
+      await handleUser(userId);
+    }
+  });
+}
+
+export function deleteMatches(query) {
+  return forEachMatch(query, (snapshot) => snapshot.ref.delete());
+}
+
+/** Returns the uid in the path of a document under `users/{uid}/`. */
+export function getOwnerId(snapshot) {
+  return snapshot.ref.parent.parent.id;
+}
