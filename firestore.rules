@@ -50,6 +50,10 @@ service cloud.firestore {
       return value == null || (value is string && value.size() <= maximumLength);
     }
 
+    function isRecordId(value) {
+      return value.matches('^[A-Za-z0-9][A-Za-z0-9_-]{0,127}$');
+    }
+
     // UTC+14 is the earliest time zone.
     function isPastOrCurrentDate(date) {
       return date.matches('^(19|2[0-9])[0-9]{2}-[0-9]{2}-[0-9]{2}$')
@@ -167,7 +171,7 @@ service cloud.firestore {
         }
 
         function isValidCreation(item) {
-          return item.id == itemId && item.userId == userId
+          return isRecordId(itemId) && item.id == itemId && item.userId == userId
             && item.createdAt == item.updatedAt
             && item.quantityRemaining == item.quantity
             && [item.deletedAt, item.lastSaleId, item.importBatchId, item.inProfit,
@@ -223,7 +227,7 @@ service cloud.firestore {
               'id', 'userId', 'itemId', 'quantity', 'date', 'proceeds', 'currency',
               'currencyUnitsPerEur', 'buyer', 'updatedAt', 'deletedAt', 'syncedAt'
             ])
-            && sale.id == saleId && sale.userId == userId
+            && isRecordId(saleId) && sale.id == saleId && sale.userId == userId
             && sale.deletedAt == null
             && sale.quantity is int && sale.quantity >= 1
             && isPastOrCurrentDate(sale.date)

@@ -1,5 +1,6 @@
 import { applyDeleteItems, applyImportItems, applyUndoImport } from './bulkMutations.js';
 import { applyCreateItem, applyDeleteItem, applyUpdateItem } from './itemMutations.js';
+import { applyRestoreBackup } from './restoreMutation.js';
 import { applyCreateSale, applyDeleteSale } from './saleMutations.js';
 import { applyUpdateSettings } from './settingsMutations.js';
 
@@ -13,7 +14,10 @@ const HANDLERS_BY_TYPE = {
   importItems: applyImportItems,
   deleteItems: applyDeleteItems,
   undoImport: applyUndoImport,
+  restoreBackup: applyRestoreBackup,
 };
+
+export const MUTATION_TYPES = Object.keys(HANDLERS_BY_TYPE);
 
 /**
  * Computes the effect of a mutation, for both the optimistic view and the Firestore transaction.

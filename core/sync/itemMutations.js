@@ -1,7 +1,7 @@
 import { hasErrors } from '../items/fieldValidators.js';
 import { createItem, getQuantitySold, isActiveItem } from '../items/item.js';
 import { validateItem } from '../items/validateItem.js';
-import { NO_CHANGES, isAlreadyApplied } from './mutationResults.js';
+import { NO_CHANGES, resolveOutdatedEdit } from './mutationResults.js';
 
 const BREAK_EVEN_INPUT_FIELDS = [
   'typeId',
@@ -45,14 +45,11 @@ export function applyCreateItem({ items }, { userId, updatedAt, payload: { itemI
 
 export function applyUpdateItem({ items }, { updatedAt, payload: { itemId, fields } }) {
   const item = items[itemId];
-  if (item && isAlreadyApplied(item, fields)) {
-    return NO_CHANGES;
-  }
   if (!item || item.deletedAt) {
     return { rejectionCode: 'itemNotFound' };
   }
-  if (item.updatedAt > updatedAt) {
-    return { rejectionCode: 'superseded' };
+  if (item.updatedAt >= updatedAt) {
+    return resolveOutdatedEdit(item, fields);
   }
   const quantityRemaining = (fields.quantity ?? item.quantity) - getQuantitySold(item);
   if (quantityRemaining < 0) {
@@ -73,7 +70,7 @@ export function applyDeleteItem({ items }, { updatedAt, payload: { itemId } }) {
   if (!canDeleteItem(item)) {
     return { rejectionCode: 'itemHasSales' };
   }
-  if (item.updatedAt > updatedAt) {
+  if (item.updatedAt >= updatedAt) {
     return { rejectionCode: 'superseded' };
   }
   return { changes: { items: [markItemDeleted(item, updatedAt)] } };

@@ -1,7 +1,39 @@
 export const NO_CHANGES = { changes: {} };
 
-export function isAlreadyApplied(record, changedFields) {
-  return Object.entries(changedFields).every(([field, value]) => isEqual(record[field], value));
+// Server timestamps are whole milliseconds, so this orders a record between two of its versions.
+const VERSION_STEP_MS = 0.5;
+
+/**
+ * Converts the result of applyMutation on `serverState` to what the replica merges. A written record
+ * sorts after the version that it replaces and before the server's own copy. A repeated mutation
+ * writes nothing, and yields the records that were read.
+ */
+export function getCommitResult(serverState, result) {
+  if (result.rejectionCode) {
+    return result;
+  }
+  if (result === NO_CHANGES) {
+    const { items = {}, sales = {}, settings } = serverState;
+    return { changes: { items: Object.values(items), sales: Object.values(sales), settings } };
+  }
+  const { items = [], sales = [], settings } = result.changes;
+  return {
+    changes: {
+      items: items.map(incrementVersion),
+      sales: sales.map(incrementVersion),
+      settings: settings && incrementVersion(settings),
+    },
+  };
+}
+
+function incrementVersion(record) {
+  return { ...record, syncedAt: (record.syncedAt ?? 0) + VERSION_STEP_MS };
+}
+
+/** Returns the result of an edit that is not later than `record`: a repeat, or a lost conflict. */
+export function resolveOutdatedEdit(record, fields) {
+  const isAlreadyApplied = Object.keys(getChangedFields(record, fields)).length === 0;
+  return isAlreadyApplied ? NO_CHANGES : { rejectionCode: 'superseded' };
 }
 
 /** Returns the entries of `fields` that differ from `record`. */

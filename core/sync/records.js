@@ -1,11 +1,24 @@
+import { isActiveItem } from '../items/item.js';
 import { applyMutation } from './applyMutation.js';
 
 const COLLECTION_NAMES = ['items', 'sales', 'importBatches'];
 
-/** Returns `records` with `changes` merged in. Unchanged collections keep their identity. */
+/**
+ * Returns `records` with those of `changes` that are not older versions: a listener can deliver a
+ * later version before the transaction that wrote an earlier one resolves.
+ * Unchanged collections keep their identity.
+ */
 export function mergeChanges(records, changes) {
   const result = { ...records };
-  writeChanges(result, records, changes);
+  for (const name of COLLECTION_NAMES) {
+    const currentRecords = (changes[name] ?? []).filter((record) =>
+      isCurrentVersion(record, records[name][record.id]),
+    );
+    writeCollection(result, records, name, currentRecords);
+  }
+  if (changes.settings && isCurrentVersion(changes.settings, records.settings)) {
+    result.settings = changes.settings;
+  }
   return result;
 }
 
@@ -14,30 +27,30 @@ export function applyMutations(records, mutations) {
   const result = { ...records };
   for (const mutation of mutations) {
     const { changes = {} } = applyMutation(result, mutation);
-    writeChanges(result, records, changes);
+    for (const name of COLLECTION_NAMES) {
+      writeCollection(result, records, name, changes[name]);
+    }
+    result.settings = changes.settings ?? result.settings;
   }
   return result;
 }
 
-/** Writes into `target`, copying each collection that it still shares with `original` once. */
-function writeChanges(target, original, changes) {
-  for (const name of COLLECTION_NAMES) {
-    for (const record of changes[name] ?? []) {
-      if (isOlderVersion(record, target[name][record.id])) {
-        continue;
-      }
-      if (target[name] === original[name]) {
-        target[name] = { ...original[name] };
-      }
-      target[name][record.id] = record;
-    }
+/** Returns how far `changedItems` move the item counter. `previousItems` is keyed by id. */
+export function calculateActiveCountChange(previousItems, changedItems) {
+  const countActive = (items) => items.filter((item) => item && isActiveItem(item)).length;
+  return countActive(changedItems) - countActive(changedItems.map(({ id }) => previousItems[id]));
+}
+
+/** Writes into `target[name]`, which is copied first if it is still shared with `original`. */
+function writeCollection(target, original, name, changedRecords = []) {
+  if (changedRecords.length > 0 && target[name] === original[name]) {
+    target[name] = { ...original[name] };
   }
-  if (changes.settings && !isOlderVersion(changes.settings, target.settings)) {
-    target.settings = changes.settings;
+  for (const record of changedRecords) {
+    target[name][record.id] = record;
   }
 }
 
-// A listener can deliver a later version before the transaction that wrote an earlier one resolves.
-function isOlderVersion(record, existingRecord) {
-  return (record.syncedAt ?? 0) < (existingRecord?.syncedAt ?? 0);
+function isCurrentVersion(record, existingRecord) {
+  return (record.syncedAt ?? 0) >= (existingRecord?.syncedAt ?? 0);
 }

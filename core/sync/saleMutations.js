@@ -33,6 +33,9 @@ export function applyDeleteSale({ items, sales }, { updatedAt, payload: { saleId
     return NO_CHANGES;
   }
   const item = items[itemId];
+  if (!item) {
+    return { rejectionCode: 'itemNotFound' };
+  }
   const deletedSale = { ...sale, deletedAt: updatedAt, updatedAt };
   return buildSaleChanges(item, deletedSale, item.quantityRemaining + sale.quantity);
 }

@@ -1,11 +1,8 @@
-import { NO_CHANGES, isAlreadyApplied } from './mutationResults.js';
+import { resolveOutdatedEdit } from './mutationResults.js';
 
 export function applyUpdateSettings({ settings }, { updatedAt, payload: { fields } }) {
-  if (isAlreadyApplied(settings, fields)) {
-    return NO_CHANGES;
-  }
-  if (settings.updatedAt > updatedAt) {
-    return { rejectionCode: 'superseded' };
+  if (settings.updatedAt >= updatedAt) {
+    return resolveOutdatedEdit(settings, fields);
   }
   return { changes: { settings: { ...settings, ...fields, updatedAt } } };
 }

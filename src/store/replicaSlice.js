@@ -43,3 +43,6 @@ export const selectAccount = (state) => state.replica.account;
 
 /** False until the first sync on this device completes. Until then no total may show as 0. */
 export const selectIsPortfolioLoaded = (state) => state.replica.lastSyncedAt !== null;
+
+/** The replica holds only the latest snapshot. */
+export const selectLatestSnapshot = (state) => Object.values(state.replica.snapshots)[0] ?? null;

@@ -4,16 +4,14 @@ import {
   getRecordPath,
   getSettingsPath,
 } from '../../../core/account/documentPaths.js';
-import { isActiveItem } from '../../../core/items/item.js';
 import { FREE_ITEM_LIMIT } from '../../../core/plan/plan.js';
 import { applyMutation } from '../../../core/sync/applyMutation.js';
+import { getCommitResult } from '../../../core/sync/mutationResults.js';
+import { calculateActiveCountChange } from '../../../core/sync/records.js';
 import { convertFirebaseError } from './firebaseErrors.js';
 import { readRecord } from './readRecord.js';
 
-/**
- * Replays `mutation` in a transaction and resolves to the result of applyMutation.
- * It rejects only on a network or session failure, after which the mutation can be replayed.
- */
+/** Replays `mutation` in a transaction. `changes` holds its records as the server now has them. */
 export async function commitMutation(firestore, mutation, deniedState = null) {
   let serverState = null;
   try {
@@ -22,9 +20,13 @@ export async function commitMutation(firestore, mutation, deniedState = null) {
       serverState = await readServerState(firestore, transaction, mutation);
       const result = applyMutation(serverState, mutation);
       writeChanges(firestore, transaction, { mutation, serverState, ...result.changes });
-      return result;
+      return getCommitResult(serverState, result);
     });
   } catch (error) {
+    // A value that Firestore cannot store fails on every attempt, and must not block the queue.
+    if (error.code === 'invalid-argument') {
+      return { rejectionCode: 'invalidArgument' };
+    }
     if (error.code !== 'permission-denied' || !serverState) {
       throw convertFirebaseError(error);
     }
@@ -49,7 +51,7 @@ async function readServerState(firestore, transaction, { type, userId, payload }
     readPath(getRecordPath(userId, 'items', itemId)),
     saleId && readPath(getRecordPath(userId, 'sales', saleId)),
   ]);
-  return { counter, items: { [itemId]: item }, sales: sale ? { [saleId]: sale } : {} };
+  return { counter, items: item ? { [itemId]: item } : {}, sales: sale ? { [saleId]: sale } : {} };
 }
 
 function writeChanges(firestore, transaction, changeSet) {
@@ -68,7 +70,7 @@ function writeChanges(firestore, transaction, changeSet) {
   }
   for (const item of items) {
     writeRecord(getRecordPath(userId, 'items', item.id), item);
-    const countChange = getActiveCount(item) - getActiveCount(serverState.items[item.id]);
+    const countChange = calculateActiveCountChange(serverState.items, [item]);
     if (countChange !== 0) {
       transaction.set(doc(firestore, getItemCounterPath(userId)), {
         activeItemCount: serverState.counter.activeItemCount + countChange,
@@ -76,8 +78,4 @@ function writeChanges(firestore, transaction, changeSet) {
       });
     }
   }
-}
-
-function getActiveCount(item) {
-  return item && isActiveItem(item) ? 1 : 0;
 }

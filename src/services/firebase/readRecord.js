@@ -6,3 +6,10 @@ export function readRecord(snapshot) {
   }
   return record;
 }
+
+/** Returns the records of a query result, keyed by id. */
+export function readRecords(querySnapshot) {
+  return Object.fromEntries(
+    querySnapshot.docs.map((snapshot) => [snapshot.id, readRecord(snapshot)]),
+  );
+}

@@ -2,6 +2,7 @@ import {
   Timestamp,
   collection,
   doc,
+  getDocFromServer,
   limit,
   onSnapshot,
   onSnapshotsInSync,
@@ -12,21 +13,25 @@ import {
 import {
   getAccountPath,
   getCollectionPath,
+  getItemCounterPath,
   getSettingsPath,
 } from '../../../core/account/documentPaths.js';
+import { AppError } from '../../../core/errors/appError.js';
 import { combineStopFunctions } from '../async/combineStopFunctions.js';
-import { convertFirebaseError } from './firebaseErrors.js';
-import { readRecord } from './readRecord.js';
+import { convertFirebaseError, rethrowAsAppError } from './firebaseErrors.js';
+import { readRecord, readRecords } from './readRecord.js';
+import { queryLatestSnapshot } from './snapshotGateway.js';
 
 const RECENT_NOTIFICATION_COUNT = 50;
 
 /**
  * Listens to a user's documents: items and sales written after `cursorMs`, and the rest whole.
- * `onUpdate({ changes, replacements })` first fires when every listener has a server response,
- * then once per consistent state, so a sale never arrives without its item.
+ * `onUpdate({ changes, replacements })` fires only while every listener is up to date with the
+ * server, once per consistent state, so a sale never arrives without its item.
  */
 export function subscribeToRecords(firestore, { userId, cursorMs, onUpdate, onError }) {
-  const unansweredListeners = new Set();
+  const outdatedSources = new Set();
+  let hasDeliveredUpdate = false;
   let update = null;
 
   function queryCollection(name, ...constraints) {
@@ -34,10 +39,12 @@ export function subscribeToRecords(firestore, { userId, cursorMs, onUpdate, onEr
   }
 
   function listenToSource(source, addToUpdate) {
-    unansweredListeners.add(source);
+    outdatedSources.add(source);
     function handleSnapshot(snapshot) {
-      if (!snapshot.metadata.fromCache) {
-        unansweredListeners.delete(source);
+      if (snapshot.metadata.fromCache) {
+        outdatedSources.add(source);
+      } else {
+        outdatedSources.delete(source);
       }
       update ??= { changes: { items: [], sales: [] }, replacements: {} };
       addToUpdate(snapshot);
@@ -45,6 +52,16 @@ export function subscribeToRecords(firestore, { userId, cursorMs, onUpdate, onEr
     return onSnapshot(source, { includeMetadataChanges: true }, handleSnapshot, (error) =>
       onError(convertFirebaseError(error)),
     );
+  }
+
+  function listenToAccount() {
+    return listenToSource(doc(firestore, getAccountPath(userId)), (snapshot) => {
+      update.replacements.account = snapshot.data() ?? null;
+      // The SDK signals a lost connection only by answering from its cache.
+      if (snapshot.metadata.fromCache && (hasDeliveredUpdate || !snapshot.exists())) {
+        onError(new AppError('networkUnavailable', 'the Firestore listener is offline'));
+      }
+    });
   }
 
   function listenToChanges(name) {
@@ -56,17 +73,28 @@ export function subscribeToRecords(firestore, { userId, cursorMs, onUpdate, onEr
     });
   }
 
-  function listenToCollection(name, ...constraints) {
-    return listenToSource(queryCollection(name, ...constraints), (snapshot) => {
-      const entries = snapshot.docs.map((record) => [record.id, readRecord(record)]);
-      update.replacements[name] = Object.fromEntries(entries);
+  function listenToCollection(name, source = queryCollection(name)) {
+    return listenToSource(source, (snapshot) => {
+      update.replacements[name] = readRecords(snapshot);
     });
   }
 
+  function deliverUpdate() {
+    if (update && outdatedSources.size === 0) {
+      const completedUpdate = update;
+      update = null;
+      hasDeliveredUpdate = true;
+      onUpdate(completedUpdate);
+    }
+  }
+
+  const recentNotifications = queryCollection(
+    'notifications',
+    orderBy('createdAt', 'desc'),
+    limit(RECENT_NOTIFICATION_COUNT),
+  );
   return combineStopFunctions([
-    listenToSource(doc(firestore, getAccountPath(userId)), (snapshot) => {
-      update.replacements.account = snapshot.data() ?? null;
-    }),
+    listenToAccount(),
     listenToSource(doc(firestore, getSettingsPath(userId)), (snapshot) => {
       update.changes.settings = readRecord(snapshot);
     }),
@@ -75,17 +103,22 @@ export function subscribeToRecords(firestore, { userId, cursorMs, onUpdate, onEr
     listenToCollection('importBatches'),
     listenToCollection('priceAlerts'),
     listenToCollection('attachments'),
-    listenToCollection(
-      'notifications',
-      orderBy('createdAt', 'desc'),
-      limit(RECENT_NOTIFICATION_COUNT),
-    ),
-    onSnapshotsInSync(firestore, () => {
-      if (update && unansweredListeners.size === 0) {
-        const completedUpdate = update;
-        update = null;
-        onUpdate(completedUpdate);
-      }
-    }),
+    listenToCollection('notifications', recentNotifications),
+    listenToCollection('snapshots', queryLatestSnapshot(firestore, userId)),
+    onSnapshotsInSync(firestore, deliverUpdate),
   ]);
+}
+
+/**
+ * Resolves once the listeners have delivered every write that committed before this call.
+ * A server read shares their stream, which advances all of its targets together.
+ */
+export async function waitForListeners(firestore, userId) {
+  await getDocFromServer(doc(firestore, getItemCounterPath(userId))).catch(rethrowAsAppError);
+  await new Promise((resolve) => {
+    const unsubscribe = onSnapshotsInSync(firestore, () => {
+      unsubscribe();
+      resolve();
+    });
+  });
 }

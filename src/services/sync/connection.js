@@ -1,71 +1,85 @@
-import { syncErrorChanged } from '../../store/mutationsSlice.js';
-import { replicaUpdated, selectReplica } from '../../store/replicaSlice.js';
+import { selectSyncErrorCode, syncStateChanged } from '../../store/mutationsSlice.js';
+import {
+  replicaUpdated,
+  selectIsPortfolioLoaded,
+  selectReplica,
+} from '../../store/replicaSlice.js';
 import { createRetryTimer } from '../async/retryTimer.js';
 import { confirmSession } from '../session/session.js';
+import { getCursorMs, getLatestSyncedAt } from './cursor.js';
 import { startReplay } from './replay.js';
-
-// Covers the skew between the functions' clock and Firestore's commit timestamps.
-const CURSOR_OVERLAP_MS = 5000;
+import { startSnapshotWriter } from './snapshotWriter.js';
 
 /**
  * Confirms the session, listens to the user's records, and replays the queue once the first
  * update has arrived. It reconnects with backoff after a failure. Returns the stop function.
  */
-export function startConnection(services, { userId, onCommitted }) {
+export function startConnection(services, { userId, persistence }) {
   const { store, backend, clock } = services;
-  const retryTimer = createRetryTimer(connect);
-  let unsubscribe = null;
-  let stopReplay = null;
+  const retryTimer = createRetryTimer(() => connect().catch(handleError));
+  const stopFunctions = [];
+  let isConnected = false;
   let isStopped = false;
 
   function disconnect() {
-    unsubscribe?.();
-    stopReplay?.();
-    unsubscribe = null;
-    stopReplay = null;
+    stopFunctions.splice(0).forEach((stopTask) => stopTask());
+    isConnected = false;
   }
 
   function handleError(error) {
     disconnect();
     if (!isStopped) {
-      store.dispatch(syncErrorChanged(error.code ?? 'unknown'));
       retryTimer.schedule();
+      store.dispatch(syncStateChanged({ isConnected, syncErrorCode: error.code ?? 'unknown' }));
     }
   }
 
-  function handleUpdate({ changes, replacements }, connectedAt) {
-    const lastSyncedAt = [...changes.items, ...changes.sales].reduce(
-      (latestMs, record) => Math.max(latestMs, record.syncedAt),
-      Math.max(connectedAt, selectReplica(store.getState()).lastSyncedAt),
+  function handleSuccess() {
+    retryTimer.reset();
+    if (selectSyncErrorCode(store.getState())) {
+      store.dispatch(syncStateChanged({ syncErrorCode: null }));
+    }
+  }
+
+  function handleUpdate(update, connectedAt) {
+    const lastSyncedAt = Math.max(
+      selectReplica(store.getState()).lastSyncedAt ?? 0,
+      connectedAt,
+      getLatestSyncedAt(update),
     );
-    store.dispatch(replicaUpdated({ changes, replacements: { ...replacements, lastSyncedAt } }));
-    if (!stopReplay && !isStopped) {
-      store.dispatch(syncErrorChanged(null));
-      retryTimer.reset();
-      stopReplay = startReplay(services, { onCommitted });
+    const replacements = { ...update.replacements, lastSyncedAt };
+    store.dispatch(replicaUpdated({ changes: update.changes, replacements }));
+    if (!isConnected && !isStopped) {
+      isConnected = true;
+      store.dispatch(syncStateChanged({ isConnected }));
+      stopFunctions.push(
+        startReplay(services, { persistence, onSuccess: handleSuccess, onError: handleError }),
+        startSnapshotWriter(services, userId),
+      );
     }
   }
 
   async function connect() {
-    try {
-      const { serverTimeMs } = await confirmSession(services);
-      if (isStopped) {
-        return;
-      }
-      const serverOffsetMs = serverTimeMs - clock.now();
-      store.dispatch(replicaUpdated({ replacements: { serverOffsetMs } }));
-      unsubscribe = backend.records.subscribe({
-        userId,
-        cursorMs: Math.max(0, selectReplica(store.getState()).lastSyncedAt - CURSOR_OVERLAP_MS),
-        onUpdate: (update) => handleUpdate(update, serverTimeMs),
-        onError: handleError,
-      });
-    } catch (error) {
-      handleError(error);
+    const { serverTimeMs } = await confirmSession(services);
+    const replacements = { serverOffsetMs: serverTimeMs - clock.now() };
+    if (!isStopped && !selectIsPortfolioLoaded(store.getState())) {
+      replacements.snapshots = await backend.records.fetchLatestSnapshots(userId);
     }
+    if (isStopped) {
+      return;
+    }
+    store.dispatch(replicaUpdated({ replacements }));
+    const unsubscribe = backend.records.subscribe({
+      userId,
+      cursorMs: getCursorMs(selectReplica(store.getState())),
+      onUpdate: (update) => handleUpdate(update, serverTimeMs),
+      onError: handleError,
+    });
+    stopFunctions.push(unsubscribe);
   }
 
-  connect();
+  store.dispatch(syncStateChanged({ isConnected, syncErrorCode: null }));
+  connect().catch(handleError);
   return () => {
     isStopped = true;
     retryTimer.reset();

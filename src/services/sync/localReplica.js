@@ -4,7 +4,7 @@ import { selectReplica } from '../../store/replicaSlice.js';
 import { selectUserId } from '../../store/sessionSlice.js';
 import { createSerialQueue } from '../async/serialQueue.js';
 import { readEncryptedFile, writeEncryptedFile } from '../storage/encryptedStorage.js';
-import { getUserDirectory } from '../storage/userDirectory.js';
+import { deleteUserDirectory, getUserDirectory } from '../storage/userDirectory.js';
 import { deleteStoredMutation } from './mutationStorage.js';
 
 const REPLICA_SCHEMA_VERSION = 1;
@@ -20,51 +20,66 @@ export async function readLocalReplica(services, userId) {
   return file?.schemaVersion === REPLICA_SCHEMA_VERSION ? file.replica : {};
 }
 
+export function writeLocalReplica(services, userId, replica) {
+  const file = { schemaVersion: REPLICA_SCHEMA_VERSION, replica };
+  return writeEncryptedFile(services, getReplicaPath(userId), file);
+}
+
 /** Saves the replica shortly after it changes, and at once when the app leaves the foreground. */
 export function startReplicaPersistence(services, userId) {
   const { store } = services;
   const runSerially = createSerialQueue();
   const unsavedMutations = [];
   let saveTimerId = null;
+  let isStopped = false;
 
   async function writeReplica() {
-    if (selectUserId(store.getState()) !== userId) {
+    if (isStopped) {
       return;
     }
     const includedMutations = [...unsavedMutations];
-    const file = {
-      schemaVersion: REPLICA_SCHEMA_VERSION,
-      replica: selectReplica(store.getState()),
-    };
-    await writeEncryptedFile(services, getReplicaPath(userId), file);
+    await writeLocalReplica(services, userId, selectReplica(store.getState()));
+    // Signing out during the write deletes the directory before the file exists.
+    if (selectUserId(store.getState()) !== userId) {
+      await deleteUserDirectory(services, userId);
+    }
     unsavedMutations.splice(0, includedMutations.length);
-    await Promise.all(
-      includedMutations.map((mutation) => deleteStoredMutation(services, mutation)),
-    );
+    // In order, so that a crash never leaves an earlier entry without the later ones.
+    for (const mutation of includedMutations) {
+      await deleteStoredMutation(services, mutation);
+    }
+  }
+
+  function saveReplica() {
+    clearTimeout(saveTimerId);
+    saveTimerId = null;
+    return runSerially(writeReplica).catch(services.reportError);
+  }
+
+  function scheduleSave() {
+    if (!isStopped) {
+      saveTimerId ??= setTimeout(saveReplica, SAVE_DELAY_MS);
+    }
   }
 
   function flushScheduledSave() {
     if (saveTimerId !== null) {
-      clearTimeout(saveTimerId);
-      saveTimerId = null;
-      runSerially(writeReplica).catch(services.reportError);
+      saveReplica();
     }
-  }
-
-  function scheduleSave() {
-    saveTimerId ??= setTimeout(flushScheduledSave, SAVE_DELAY_MS);
   }
 
   const unsubscribeFromReplica = observeStore(store, selectReplica, scheduleSave);
   const unsubscribeFromForeground = observeStore(store, selectIsForeground, flushScheduledSave);
 
   return {
+    saveReplica,
     /** Deletes a committed mutation's stored entry after the next save. */
     releaseAfterSave(mutation) {
       unsavedMutations.push(mutation);
       scheduleSave();
     },
     stop() {
+      isStopped = true;
       unsubscribeFromReplica();
       unsubscribeFromForeground();
       clearTimeout(saveTimerId);

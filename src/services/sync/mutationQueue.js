@@ -1,16 +1,20 @@
 import { AppError } from '../../../core/errors/appError.js';
 import { applyMutation } from '../../../core/sync/applyMutation.js';
+import { isBulkMutation } from '../../../core/sync/bulkChunks.js';
+import { calculateUpdatedAt } from '../../../core/sync/mutationTime.js';
 import {
   mutationCommitted,
   mutationQueued,
   mutationRejected,
   mutationRemoved,
+  mutationUpdated,
   mutationsLoaded,
 } from '../../store/mutationsSlice.js';
 import { selectRecords } from '../../store/portfolioSelectors.js';
 import { selectUserId } from '../../store/sessionSlice.js';
 import { createSerialQueue } from '../async/serialQueue.js';
 import {
+  MUTATION_SCHEMA_VERSION,
   deleteStoredMutation,
   loadStoredMutations,
   saveNewMutation,
@@ -18,7 +22,9 @@ import {
 } from './mutationStorage.js';
 import { getServerTimeMs } from './serverTime.js';
 
-const MUTATION_SCHEMA_VERSION = 1;
+function rethrowAsStorageError(error) {
+  throw new AppError('storageFailed', `writing the mutation queue failed: ${error.message}`);
+}
 
 /**
  * The durable queue. A mutation is 'pending', then 'rejected' or 'committed'. A committed one stays
@@ -27,6 +33,9 @@ const MUTATION_SCHEMA_VERSION = 1;
 export function createMutationQueue(services) {
   const { store } = services;
   const runSerially = createSerialQueue();
+  // In performance.now() time, so these are not stored: a restart ends every undo period.
+  const undoDeadlinesById = new Map();
+  const sentMutationIds = new Set();
   let lastSequence = 0;
 
   function dispatchForUser(userId, action) {
@@ -35,21 +44,35 @@ export function createMutationQueue(services) {
     }
   }
 
-  function buildMutation(type, payload) {
-    const { items, settings } = selectRecords(store.getState());
-    const target = type === 'updateSettings' ? settings : items[payload.itemId];
+  /** Returns a pending mutation for the end of the queue. Throws if the current view rejects it. */
+  function buildMutation({ id, userId, type, payload }) {
+    if (!userId || userId !== selectUserId(store.getState())) {
+      throw new AppError('signedOut', `the session ended before the ${type} mutation was stored`);
+    }
+    const records = selectRecords(store.getState());
     lastSequence += 1;
-    return {
+    const mutation = {
       schemaVersion: MUTATION_SCHEMA_VERSION,
-      id: services.createId(),
-      userId: selectUserId(store.getState()),
+      id,
+      userId,
       sequence: lastSequence,
       status: 'pending',
       type,
       payload,
-      // An edit always supersedes the version that the user was looking at.
-      updatedAt: Math.max(getServerTimeMs(services), (target?.updatedAt ?? 0) + 1),
+      itemName: records.items[payload.itemId]?.name ?? payload.fields?.name ?? null,
+      updatedAt: calculateUpdatedAt(records, { type, payload }, getServerTimeMs(services)),
     };
+    // Only the server rejects a bulk mutation.
+    const { rejectionCode } = isBulkMutation(mutation) ? {} : applyMutation(records, mutation);
+    if (rejectionCode) {
+      throw new AppError(rejectionCode, `${type} mutation was rejected with ${rejectionCode}`);
+    }
+    return mutation;
+  }
+
+  async function storeAndDispatch(mutation, createAction) {
+    await updateStoredMutation(services, mutation).catch(rethrowAsStorageError);
+    dispatchForUser(mutation.userId, createAction(mutation));
   }
 
   /** Loads the user's queue into the store and returns the committed mutations. */
@@ -67,42 +90,59 @@ export function createMutationQueue(services) {
     return filterByStatus('committed');
   }
 
-  /**
-   * Resolves to the mutation once it is on disk. Rejects if it is invalid against the current view.
-   * Replay waits for `replayDelayMs`, during which `removeMutation` undoes the mutation.
-   */
-  async function enqueueMutation(type, payload, { replayDelayMs = 0 } = {}) {
-    const mutation = buildMutation(type, payload);
-    const { rejectionCode } = applyMutation(selectRecords(store.getState()), mutation);
-    if (rejectionCode) {
-      throw new AppError(rejectionCode, `${type} mutation was rejected with ${rejectionCode}`);
-    }
-    await saveNewMutation(services, mutation).catch((error) => {
-      throw new AppError('storageFailed', `storing the ${type} mutation failed: ${error.message}`);
-    });
-    const queuedMutation = { ...mutation, replayDelayMs, queuedAtMs: performance.now() };
-    dispatchForUser(mutation.userId, mutationQueued(queuedMutation));
-    return mutation;
-  }
-
-  async function settleMutation(mutation, { changes, rejectionCode }) {
-    const settledMutation = rejectionCode
-      ? { ...mutation, status: 'rejected', rejectionCode }
-      : { ...mutation, status: 'committed', changes };
-    await updateStoredMutation(services, settledMutation);
-    const createAction = rejectionCode ? mutationRejected : mutationCommitted;
-    dispatchForUser(mutation.userId, createAction(settledMutation));
-  }
-
-  async function removeMutation(mutation) {
-    dispatchForUser(mutation.userId, mutationRemoved(mutation));
-    await deleteStoredMutation(services, mutation);
-  }
-
   return {
     loadMutations: (userId) => runSerially(() => loadMutations(userId)),
-    enqueueMutation: (...parameters) => runSerially(() => enqueueMutation(...parameters)),
-    settleMutation,
-    removeMutation,
+
+    /**
+     * Resolves to the mutation once it is on disk. Rejects if the current view rejects it.
+     * Replay waits for `replayDelayMs`, during which `removeMutation` undoes the mutation.
+     */
+    enqueueMutation(type, payload, { replayDelayMs = 0 } = {}) {
+      const userId = selectUserId(store.getState());
+      return runSerially(async () => {
+        const mutation = buildMutation({ id: services.createId(), userId, type, payload });
+        await saveNewMutation(services, mutation).catch(rethrowAsStorageError);
+        undoDeadlinesById.set(mutation.id, performance.now() + replayDelayMs);
+        dispatchForUser(userId, mutationQueued(mutation));
+        return mutation;
+      });
+    },
+
+    /** Queues a rejected mutation again, as an edit made now. */
+    retryMutation: (mutation) =>
+      runSerially(() => storeAndDispatch(buildMutation(mutation), mutationQueued)),
+
+    /** Undoes a pending mutation, or discards a rejected one. */
+    async removeMutation(mutation) {
+      if (sentMutationIds.has(mutation.id)) {
+        throw new AppError('undoExpired', `mutation ${mutation.id} was already sent`);
+      }
+      dispatchForUser(mutation.userId, mutationRemoved(mutation));
+      await runSerially(() => deleteStoredMutation(services, mutation)).catch(
+        rethrowAsStorageError,
+      );
+    },
+
+    // Replay calls the following.
+
+    getRemainingDelayMs: ({ id }) => (undoDeadlinesById.get(id) ?? 0) - performance.now(),
+
+    markAsSent: ({ id }) => sentMutationIds.add(id),
+
+    updateMutation: (mutation) => runSerially(() => storeAndDispatch(mutation, mutationUpdated)),
+
+    markAsCommitted: (mutation, changes) =>
+      runSerially(() =>
+        storeAndDispatch({ ...mutation, status: 'committed', changes }, mutationCommitted),
+      ),
+
+    markAsRejected: (mutation, rejectionCode) =>
+      runSerially(() => {
+        sentMutationIds.delete(mutation.id);
+        return storeAndDispatch(
+          { ...mutation, status: 'rejected', rejectionCode },
+          mutationRejected,
+        );
+      }),
   };
 }

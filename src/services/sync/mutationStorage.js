@@ -1,4 +1,5 @@
-import { BULK_MUTATION_TYPES } from '../../../core/sync/bulkMutations.js';
+import { MUTATION_TYPES } from '../../../core/sync/applyMutation.js';
+import { isBulkMutation } from '../../../core/sync/bulkChunks.js';
 import {
   readEncryptedFile,
   readEncryptedValue,
@@ -8,48 +9,88 @@ import {
 
 // One encrypted key-value entry per mutation. A bulk payload goes to a file, because of its size.
 
+export const MUTATION_SCHEMA_VERSION = 1;
+
 function getKeyPrefix(userId) {
   return `mutation/${userId}/`;
 }
 
-function getPayloadPath({ userId, id }) {
-  return `mutations/${userId}/${id}`;
+function getEntryKey({ userId, id }) {
+  return getKeyPrefix(userId) + id;
 }
 
-function hasPayloadFile(mutation) {
-  return BULK_MUTATION_TYPES.includes(mutation.type);
+function getPayloadDirectory(userId) {
+  return `mutations/${userId}`;
+}
+
+function getPayloadPath({ userId, id }) {
+  return `${getPayloadDirectory(userId)}/${id}`;
+}
+
+async function listMutationIds({ keyValueStorage }, userId) {
+  const prefix = getKeyPrefix(userId);
+  const keys = await keyValueStorage.getAllKeys();
+  return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
 }
 
 export async function saveNewMutation(services, mutation) {
-  if (hasPayloadFile(mutation)) {
+  if (isBulkMutation(mutation)) {
     await writeEncryptedFile(services, getPayloadPath(mutation), mutation.payload);
   }
   await updateStoredMutation(services, mutation);
 }
 
 export async function updateStoredMutation(services, mutation) {
-  const entry = hasPayloadFile(mutation) ? { ...mutation, payload: null } : mutation;
-  await writeEncryptedValue(services, getKeyPrefix(mutation.userId) + mutation.id, entry);
+  const entry = isBulkMutation(mutation) ? { ...mutation, payload: null } : mutation;
+  await writeEncryptedValue(services, getEntryKey(mutation), entry);
 }
 
 export async function deleteStoredMutation({ keyValueStorage, fileSystem }, mutation) {
-  await keyValueStorage.removeItem(getKeyPrefix(mutation.userId) + mutation.id);
-  if (hasPayloadFile(mutation)) {
-    await fileSystem.deleteFile(fileSystem.getPrivateUri(getPayloadPath(mutation)));
-  }
+  await keyValueStorage.removeItem(getEntryKey(mutation));
+  await fileSystem.deleteFile(fileSystem.getPrivateUri(getPayloadPath(mutation)));
 }
 
-/** Returns the user's stored mutations in the order in which they were made. */
-export async function loadStoredMutations(services, userId) {
-  async function loadMutation(key) {
-    const entry = await readEncryptedValue(services, key);
-    return hasPayloadFile(entry)
-      ? { ...entry, payload: await readEncryptedFile(services, getPayloadPath(entry)) }
-      : entry;
-  }
+/** Deletes the user's whole queue, rejected mutations included. */
+export async function deleteStoredMutations(services, userId) {
+  const { keyValueStorage, fileSystem } = services;
+  const ids = await listMutationIds(services, userId);
+  await Promise.all(ids.map((id) => keyValueStorage.removeItem(getEntryKey({ userId, id }))));
+  await fileSystem.deleteDirectory(fileSystem.getPrivateUri(getPayloadDirectory(userId)));
+}
 
-  const allKeys = await services.keyValueStorage.getAllKeys();
-  const keys = allKeys.filter((key) => key.startsWith(getKeyPrefix(userId)));
-  const mutations = await Promise.all(keys.map(loadMutation));
+async function readMutation(services, { userId, id }) {
+  const entry = await readEncryptedValue(services, getEntryKey({ userId, id }));
+  const payload = isBulkMutation(entry)
+    ? await readEncryptedFile(services, getPayloadPath(entry))
+    : entry.payload;
+  if (
+    entry.schemaVersion !== MUTATION_SCHEMA_VERSION ||
+    !MUTATION_TYPES.includes(entry.type) ||
+    !payload
+  ) {
+    throw new Error(`mutation ${id} has an unknown schemaVersion or type, or no payload`);
+  }
+  return { ...entry, payload };
+}
+
+/**
+ * Returns the user's stored mutations in the order in which they were made. An unreadable entry is
+ * returned as rejected and left on disk, so a later launch reads it if the failure was transient.
+ */
+export async function loadStoredMutations(services, userId) {
+  const ids = await listMutationIds(services, userId);
+  const mutations = await Promise.all(
+    ids.map((id) =>
+      readMutation(services, { userId, id }).catch(() => ({
+        id,
+        userId,
+        sequence: 0,
+        type: 'unreadable',
+        payload: {},
+        status: 'rejected',
+        rejectionCode: 'mutationUnreadable',
+      })),
+    ),
+  );
   return mutations.sort((left, right) => left.sequence - right.sequence);
 }

@@ -1,39 +1,64 @@
 import { MINUTE_MS } from '../../../core/dates/calendarDate.js';
-import { selectPendingMutations, syncErrorChanged } from '../../store/mutationsSlice.js';
+import { isBulkMutation } from '../../../core/sync/bulkChunks.js';
+import { calculateUpdatedAt } from '../../../core/sync/mutationTime.js';
+import { selectPendingMutations } from '../../store/mutationsSlice.js';
 import { observeStore } from '../../store/observeStore.js';
-import { createRetryTimer } from '../async/retryTimer.js';
+import { selectReplica } from '../../store/replicaSlice.js';
 import { getServerTimeMs } from './serverTime.js';
 
-// The rules accept an `updatedAt` of up to five minutes after server time.
-const MAX_CLOCK_LEAD_MS = 4 * MINUTE_MS;
+const CLOCK_TOLERANCE_MS = MINUTE_MS;
 
-/** Replays the pending mutations in order, now and as they arrive. Returns the stop function. */
-export function startReplay(services, { onCommitted }) {
+/**
+ * Replays the pending mutations in order, now and as they arrive. Calls `onSuccess` after each
+ * request and when the queue is empty, and stops after `onError`. Returns the stop function.
+ */
+export function startReplay(services, { persistence, onSuccess, onError }) {
   const { store, backend, mutationQueue } = services;
-  const retryTimer = createRetryTimer(replayNextMutation);
   let delayTimerId;
   let isReplaying = false;
   let isStopped = false;
 
+  async function storeResult(mutation, { changes, rejectionCode, progress }) {
+    if (progress) {
+      await mutationQueue.updateMutation({ ...mutation, progress });
+    } else if (rejectionCode) {
+      await mutationQueue.markAsRejected(mutation, rejectionCode);
+    } else {
+      // A queue entry is too small for a bulk mutation's records, so the replica must hold them.
+      if (isBulkMutation(mutation)) {
+        await persistence.saveReplica();
+      }
+      await mutationQueue.markAsCommitted(mutation, changes);
+      persistence.releaseAfterSave(mutation);
+    }
+  }
+
   async function replayMutation(mutation) {
-    const updatedAt = Math.min(mutation.updatedAt, getServerTimeMs(services) + MAX_CLOCK_LEAD_MS);
-    const result = await backend.records.commitMutation({ ...mutation, updatedAt });
-    if (isStopped) {
+    mutationQueue.markAsSent(mutation);
+    const replica = selectReplica(store.getState());
+    const updatedAt = calculateUpdatedAt(replica, mutation, getServerTimeMs(services));
+    // The device's clock was fast. The correction is stored first, so that a repeat is identical.
+    if (mutation.updatedAt > updatedAt + CLOCK_TOLERANCE_MS) {
+      await mutationQueue.updateMutation({ ...mutation, updatedAt });
       return;
     }
-    await mutationQueue.settleMutation(mutation, result);
-    if (result.changes) {
-      onCommitted(mutation);
+    const result = await backend.records.commitMutation(mutation);
+    if (!isStopped) {
+      await storeResult(mutation, result);
     }
   }
 
   async function replayNextMutation() {
-    const [mutation] = selectPendingMutations(store.getState());
     clearTimeout(delayTimerId);
-    if (!mutation || isReplaying || isStopped) {
+    if (isReplaying || isStopped) {
       return;
     }
-    const remainingDelayMs = mutation.queuedAtMs + mutation.replayDelayMs - performance.now();
+    const [mutation] = selectPendingMutations(store.getState());
+    if (!mutation) {
+      onSuccess();
+      return;
+    }
+    const remainingDelayMs = mutationQueue.getRemainingDelayMs(mutation);
     if (remainingDelayMs > 0) {
       delayTimerId = setTimeout(replayNextMutation, remainingDelayMs);
       return;
@@ -44,16 +69,15 @@ export function startReplay(services, { onCommitted }) {
       await replayMutation(mutation);
     } catch (error) {
       if (!isStopped) {
-        store.dispatch(syncErrorChanged(error.code ?? 'unknown'));
-        retryTimer.schedule();
+        onError(error);
       }
       return;
-    } finally {
-      isReplaying = false;
     }
-    store.dispatch(syncErrorChanged(null));
-    retryTimer.reset();
-    replayNextMutation();
+    isReplaying = false;
+    if (!isStopped) {
+      onSuccess();
+      replayNextMutation();
+    }
   }
 
   const unsubscribe = observeStore(store, selectPendingMutations, replayNextMutation);
@@ -62,7 +86,6 @@ export function startReplay(services, { onCommitted }) {
   return () => {
     isStopped = true;
     unsubscribe();
-    retryTimer.reset();
     clearTimeout(delayTimerId);
   };
 }

@@ -1,16 +1,46 @@
 import { mergeChanges } from '../../../core/sync/records.js';
-import { selectIsOnline } from '../../store/deviceSlice.js';
-import { runWhileSelected } from '../../store/observeStore.js';
+import { selectIsForeground, selectIsOnline } from '../../store/deviceSlice.js';
+import {
+  selectConnectionNumber,
+  selectIsLocalDataOpen,
+  selectSyncErrorCode,
+  syncRequested,
+  syncStateChanged,
+} from '../../store/mutationsSlice.js';
+import { observeStore, runWhileSelected } from '../../store/observeStore.js';
 import { EMPTY_REPLICA, replicaUpdated } from '../../store/replicaSlice.js';
+import { combineStopFunctions } from '../async/combineStopFunctions.js';
+import { createRetryTimer } from '../async/retryTimer.js';
 import { startConnection } from './connection.js';
 import { readLocalReplica, startReplicaPersistence } from './localReplica.js';
+
+function selectActiveConnectionNumber(state) {
+  return selectIsLocalDataOpen(state) && selectIsOnline(state) && selectConnectionNumber(state);
+}
+
+/** Skips the backoff when the user returns to the app. */
+function retryOnForeground(store) {
+  return observeStore(store, selectIsForeground, (isForeground) => {
+    if (isForeground && selectSyncErrorCode(store.getState())) {
+      store.dispatch(syncRequested());
+    }
+  });
+}
 
 /** Opens the user's local data, then keeps it in sync while online. Returns the stop function. */
 export function startSync(services, userId) {
   const { store, mutationQueue } = services;
-  let persistence = null;
-  let stopConnection = null;
+  const retryTimer = createRetryTimer(() => openLocalData().catch(handleError));
+  let stopTasks = null;
   let isStopped = false;
+
+  function handleError(error) {
+    services.reportError(error);
+    if (!isStopped) {
+      retryTimer.schedule();
+      store.dispatch(syncStateChanged({ syncErrorCode: 'unknown' }));
+    }
+  }
 
   async function openLocalData() {
     const [storedReplica, committedMutations] = await Promise.all([
@@ -25,18 +55,23 @@ export function startSync(services, userId) {
       { ...EMPTY_REPLICA, ...storedReplica },
     );
     store.dispatch(replicaUpdated({ replacements: replica }));
+    store.dispatch(syncStateChanged({ isLocalDataOpen: true }));
 
-    persistence = startReplicaPersistence(services, userId);
+    const persistence = startReplicaPersistence(services, userId);
     committedMutations.forEach(persistence.releaseAfterSave);
-    stopConnection = runWhileSelected(store, selectIsOnline, () =>
-      startConnection(services, { userId, onCommitted: persistence.releaseAfterSave }),
-    );
+    stopTasks = combineStopFunctions([
+      runWhileSelected(store, selectActiveConnectionNumber, () =>
+        startConnection(services, { userId, persistence }),
+      ),
+      retryOnForeground(store),
+      persistence.stop,
+    ]);
   }
 
-  openLocalData().catch(services.reportError);
+  openLocalData().catch(handleError);
   return () => {
     isStopped = true;
-    stopConnection?.();
-    persistence?.stop();
+    retryTimer.reset();
+    stopTasks?.();
   };
 }

@@ -1,4 +1,5 @@
 import { applyMutation } from '../../../core/sync/applyMutation.js';
+import { isBulkMutation } from '../../../core/sync/bulkChunks.js';
 import { mergeChanges } from '../../../core/sync/records.js';
 import { createEmitter } from '../createEmitter.js';
 
@@ -22,7 +23,9 @@ export function createFakeRecordGateway(initialRecords, { requireOnline, isSyncP
     emitter.emit(buildUpdate({ items, sales }));
   }
 
-  return {
+  const gateway = {
+    /** While this is set, every mutation is rejected with it. */
+    rejectionCode: null,
     getRecords: () => records,
     writeRecords,
 
@@ -36,10 +39,24 @@ export function createFakeRecordGateway(initialRecords, { requireOnline, isSyncP
     },
 
     async commitMutation(mutation) {
+      // Like a request, this takes effect only after the caller's `subscribe` has returned.
+      await Promise.resolve();
       requireOnline();
-      const result = applyMutation(records, mutation);
-      writeRecords(result.changes ?? {});
-      return result;
+      const { changes, rejectionCode = gateway.rejectionCode } = applyMutation(records, mutation);
+      if (rejectionCode) {
+        return { rejectionCode };
+      }
+      records = mergeChanges(records, changes);
+      emitter.emit(buildUpdate(changes));
+      return { changes: isBulkMutation(mutation) ? {} : changes };
+    },
+
+    fetchLatestSnapshots: async () => records.snapshots,
+
+    async saveSnapshot(userId, snapshot) {
+      requireOnline();
+      records = { ...records, snapshots: { [snapshot.date]: snapshot } };
     },
   };
+  return gateway;
 }
