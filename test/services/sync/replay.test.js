@@ -1,8 +1,4 @@
-import {
-  getCollectionPath,
-  getItemCounterPath,
-  getSettingsPath,
-} from '../../../core/account/documentPaths.js';
+import { HOUR_MS, getLocalDate } from '../../../core/dates/calendarDate.js';
 import {
   addItem,
   deleteItem,
@@ -11,100 +7,134 @@ import {
   updateItem,
   updateSettings,
 } from '../../../src/services/portfolio/portfolioActions.js';
-import { startSync } from '../../../src/services/sync/startSync.js';
-import {
-  selectPendingMutations,
-  selectRejectedMutations,
-} from '../../../src/store/mutationsSlice.js';
-import { selectIsPortfolioLoaded } from '../../../src/store/replicaSlice.js';
-import { sessionStarted } from '../../../src/store/sessionSlice.js';
-import { createFakeBasePlatform } from '../../fakes/platform/basePlatform.js';
-import { buildItem, buildItemFields, buildSale } from '../../support/builders.js';
-import { createDeviceServices } from '../../support/emulatorDevice.js';
-import { setUpTestServer } from '../../support/serverHooks.js';
+import { selectRejectedMutations } from '../../../src/store/mutationsSlice.js';
+import { pricesUpdated } from '../../../src/store/pricesSlice.js';
+import { selectLatestSnapshot } from '../../../src/store/replicaSlice.js';
+import { buildItem, buildItemFields, buildQuotes, buildSale } from '../../support/builders.js';
+import { syncDevice } from '../../support/syncDevice.js';
 import { waitForState } from '../../support/waitForState.js';
+import { setUpEmulatorDevices } from './emulatorDevices.js';
 
-const server = setUpTestServer();
+const { server, startDevice, readRecords, readActiveItemCount } = setUpEmulatorDevices();
 
 /** Runs `performEdit` on a synced device and waits until its queue is empty. */
 async function replayEdit(records, performEdit) {
   const user = await server.seedUser(records);
-  const services = await createDeviceServices(server, { platform: createFakeBasePlatform(), user });
-  services.store.dispatch(sessionStarted(user));
-  const stopSync = startSync(services, user.userId);
-  await waitForState(services.store, selectIsPortfolioLoaded);
-  await performEdit(services);
-  await waitForState(services.store, (state) => selectPendingMutations(state).length === 0);
-  stopSync();
-  return {
-    rejectedMutations: selectRejectedMutations(services.store.getState()),
-    items: await server.readCollection(getCollectionPath(user.userId, 'items')),
-    counter: await server.readDocument(getItemCounterPath(user.userId)),
-    settings: await server.readDocument(getSettingsPath(user.userId)),
-  };
+  const device = await startDevice(user);
+  await performEdit(device);
+  await syncDevice(device);
+  return { user, device };
 }
 
 test('adding an item increments the item counter', async () => {
-  const { counter } = await replayEdit({}, (services) => addItem(services, buildItemFields()));
+  const { user } = await replayEdit({}, (device) => addItem(device, buildItemFields()));
 
-  expect(counter.activeItemCount).toBe(1);
+  expect(await readActiveItemCount(user)).toBe(1);
 });
 
 test('an edit reaches the server', async () => {
   const item = buildItem();
 
-  const { items } = await replayEdit({ items: [item] }, (services) =>
-    updateItem(services, item, { unitPrice: 450.5 }),
+  const { user } = await replayEdit({ items: [item] }, (device) =>
+    updateItem(device, item, { unitPrice: 450.5 }),
   );
 
-  expect(items).toMatchObject([{ unitPrice: 450.5 }]);
+  expect(await readRecords(user, 'items')).toMatchObject([{ unitPrice: 450.5 }]);
 });
 
 test('deleting an item leaves a tombstone', async () => {
   const item = buildItem();
 
-  const { items } = await replayEdit({ items: [item] }, (services) =>
-    deleteItem(services, item.id),
-  );
+  const { user } = await replayEdit({ items: [item] }, (device) => deleteItem(device, item.id));
 
-  expect(items).toMatchObject([{ deletedAt: expect.any(Number) }]);
+  expect(await server.readCollection(`users/${user.userId}/items`)).toMatchObject([
+    { deletedAt: expect.any(Number) },
+  ]);
 });
 
 test('selling the last piece decrements the item counter', async () => {
   const item = buildItem();
 
-  const { counter } = await replayEdit({ items: [item] }, (services) =>
-    recordSale(services, item.id, buildSale()),
+  const { user } = await replayEdit({ items: [item] }, (device) =>
+    recordSale(device, item.id, buildSale()),
   );
 
-  expect(counter.activeItemCount).toBe(0);
+  expect(await readActiveItemCount(user)).toBe(0);
 });
 
 test('deleting a sale restores quantityRemaining', async () => {
   const item = buildItem({ quantityRemaining: 0 });
   const sale = buildSale({ itemId: item.id });
 
-  const { items } = await replayEdit({ items: [item], sales: [sale] }, (services) =>
-    deleteSale(services, sale),
+  const { user } = await replayEdit({ items: [item], sales: [sale] }, (device) =>
+    deleteSale(device, sale),
   );
 
-  expect(items).toMatchObject([{ quantityRemaining: 1 }]);
+  expect(await readRecords(user, 'items')).toMatchObject([{ quantityRemaining: 1 }]);
 });
 
 test('a spread override reaches the server', async () => {
-  const { settings } = await replayEdit({}, (services) =>
-    updateSettings(services, { sellSpreadPctByGroup: { bar: 0 } }),
+  const { user } = await replayEdit({}, (device) =>
+    updateSettings(device, { sellSpreadPctByGroup: { bar: 0 } }),
   );
 
+  const [settings] = await readRecords(user, 'settings');
   expect(settings.sellSpreadPctByGroup).toEqual({ bar: 0 });
 });
 
 test('a 21st item on the free plan is rejected with itemLimitReached', async () => {
   const items = Array.from({ length: 20 }, () => buildItem());
 
-  const { rejectedMutations } = await replayEdit({ items }, (services) =>
+  const { device } = await replayEdit({ items }, (services) =>
     addItem(services, buildItemFields()),
   );
 
-  expect(rejectedMutations).toMatchObject([{ rejectionCode: 'itemLimitReached' }]);
+  expect(device.select(selectRejectedMutations)).toMatchObject([
+    { rejectionCode: 'itemLimitReached' },
+  ]);
+});
+
+test.each([
+  ['that the rules deny', { defaultSellSpreadPct: 99 }, 'permissionDenied'],
+  ['that Firestore cannot store', { timezone: undefined }, 'invalidArgument'],
+])('a mutation %s does not block the next one', async (description, fields, rejectionCode) => {
+  const { user, device } = await replayEdit({}, async (services) => {
+    await updateSettings(services, fields);
+    await addItem(services, buildItemFields());
+  });
+
+  expect(device.select(selectRejectedMutations)).toMatchObject([{ rejectionCode }]);
+  expect(await readActiveItemCount(user)).toBe(1);
+});
+
+test('edits made with a clock that is an hour fast apply in order, at server time', async () => {
+  const item = buildItem();
+
+  const { user } = await replayEdit({ items: [item] }, async (device) => {
+    device.network.setOnline(false);
+    device.clock.advanceBy(HOUR_MS);
+    await updateItem(device, item, { name: 'First' });
+    await updateItem(device, item, { name: 'Second' });
+  });
+
+  const [{ name, updatedAt }] = await readRecords(user, 'items');
+  expect(name).toBe('Second');
+  expect(updatedAt).toBeLessThanOrEqual(Date.now());
+});
+
+test('today’s snapshot holds the value after a change', async () => {
+  const { device } = await replayEdit({}, (services) => {
+    services.store.dispatch(pricesUpdated({ quotes: buildQuotes() }));
+    return addItem(services, buildItemFields());
+  });
+
+  device.appState.setStatus('background');
+  await waitForState(device.store, selectLatestSnapshot);
+
+  expect(device.select(selectLatestSnapshot)).toMatchObject({
+    date: getLocalDate(Date.now()),
+    marketValueCents: 73_200,
+    saleValueCents: 71_004,
+    costCents: 50_000,
+  });
 });
