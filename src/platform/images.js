@@ -1,4 +1,3 @@
-import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   launchCameraAsync,
@@ -6,8 +5,25 @@ import {
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
 import { AppError } from '../../core/errors/appError.js';
+import { readAndDeleteFile } from './temporaryFile.js';
 
 const PICKER_OPTIONS = { mediaTypes: ['images'] };
+
+/** A decoded photo takes tens of megabytes of native memory, so the caller must release the result. */
+async function renderImage(uri, maxDimension) {
+  const context = ImageManipulator.manipulate(uri);
+  try {
+    const image = await context.renderAsync();
+    if (Math.max(image.width, image.height) <= maxDimension) {
+      return image;
+    }
+    const size = image.width > image.height ? { width: maxDimension } : { height: maxDimension };
+    image.release();
+    return await context.resize(size).renderAsync();
+  } finally {
+    context.release();
+  }
+}
 
 export const images = {
   /** `source` is 'camera' or 'gallery'. Returns the URI of a temporary file, or null on cancellation. */
@@ -22,17 +38,10 @@ export const images = {
 
   /** Returns the image as JPEG bytes. It is encoded from decoded pixels, so it has no GPS metadata. */
   async encodeJpeg(uri, { maxDimension, quality }) {
-    let image = await ImageManipulator.manipulate(uri).renderAsync();
-    if (Math.max(image.width, image.height) > maxDimension) {
-      const size = image.width > image.height ? { width: maxDimension } : { height: maxDimension };
-      image = await ImageManipulator.manipulate(image).resize(size).renderAsync();
-    }
-    const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
-    const file = new File(result.uri);
-    try {
-      return await file.bytes();
-    } finally {
-      file.delete();
-    }
+    const image = await renderImage(uri, maxDimension);
+    const result = await image
+      .saveAsync({ format: SaveFormat.JPEG, compress: quality })
+      .finally(() => image.release());
+    return readAndDeleteFile(result.uri);
   },
 };

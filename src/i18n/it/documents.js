@@ -1,3 +1,168 @@
-export const messages = {};
+export const messages = {
+  documents: {
+    title: 'Documenti',
+    kinds: { photo: 'Foto', invoice: 'Fattura', origin_doc: 'Documento' },
+    kindFilters: { photo: 'Foto', invoice: 'Fatture', origin_doc: 'Eredità e regali' },
+    originDocuments: { inheritance: 'Successione', gift: 'Donazione' },
+    numberedInvoice: 'Fattura {{number}}',
+    noItem: 'Nessun oggetto',
+    add: { photo: 'Allega foto', invoice: 'Allega fattura', origin_doc: 'Allega documento' },
+    replace: { photo: 'Cambia foto', invoice: 'Cambia fattura', origin_doc: 'Cambia documento' },
+    addReasons: {
+      photo: 'Per l’assicurazione o per gli eredi',
+      invoice: 'Prova il costo quando vendi',
+      origin_doc: 'La dichiarazione di successione o l’atto di donazione',
+    },
+    view: 'Guarda il file attuale',
+    remove: 'Togli da questo oggetto',
+    openItem: 'Apri l’oggetto',
+    sources: {
+      camera: 'Scatta una foto',
+      gallery: 'Scegli dalla galleria',
+      files: 'Scegli un file',
+      imageTypes: 'JPEG, PNG o HEIC, fino a 15 MB',
+      allTypes: 'PDF, JPEG, PNG o HEIC, fino a 15 MB',
+      existing: 'Oppure usa un file che hai già',
+      privacy: 'Le foto vengono salvate senza il luogo in cui sono state scattate.',
+      preparing: 'Preparazione del file…',
+      openSettings: 'Apri impostazioni',
+    },
+    uploadStatus: { queued: 'Da caricare', uploading: 'Caricamento…', rejected: 'Non caricato' },
+    missing: {
+      short: 'Non ancora qui',
+      long: 'Il file non è ancora qui. Apri Zecchino sul telefono da cui l’hai allegato, o allegalo di nuovo.',
+    },
+    search: 'Oggetto, venditore o fattura',
+    year: 'Anno',
+    allYears: 'Tutti gli anni',
+    fileCount_one: '1 file',
+    fileCount_other: '{{count}} file',
+    offline: 'Sei offline. Puoi aprire i file che sono già su questo telefono.',
+    empty: {
+      title: 'Tieni qui le tue carte',
+      message:
+        'Apri un oggetto per allegare la fattura o una foto. Le vedi solo tu, da ogni tuo telefono.',
+      action: 'Vai ai tuoi oggetti',
+    },
+    noMatch: {
+      title: 'Nessun documento trovato',
+      message: 'Prova con un’altra parola, un altro anno o un altro tipo.',
+      action: 'Mostra tutti i documenti',
+    },
+    selection: {
+      start: 'Scegli i file',
+      all: 'Tutti',
+      none: 'Nessuno',
+      count_zero: 'Scegli i file',
+      count_one: '1 selezionato',
+      count_other: '{{count}} selezionati',
+    },
+    zip: {
+      share: 'Condividi come ZIP',
+      prompt: 'Tocca i file che vuoi condividere.',
+      size: 'Un file ZIP di circa {{size}}',
+      progress: 'Preparazione dello ZIP: {{writtenCount}} di {{totalCount}}',
+      fileName: 'zecchino-documenti-{{date}}.zip',
+    },
+    viewer: {
+      share: 'Condividi',
+      zoomIn: 'Ingrandisci',
+      zoomOut: 'Riduci',
+      loadFailed: 'Impossibile aprire il file',
+      keptOnDevice: 'È al sicuro su questo telefono e si carica da solo appena possibile.',
+      pdfTitle: 'Documento PDF',
+      pdfMessage: 'Si apre con il lettore PDF del telefono.',
+      openPdf: 'Apri il PDF',
+    },
+    linkedItems: {
+      title: 'Oggetti collegati',
+      count_zero: 'Nessun oggetto usa questo file',
+      count_one: '1 oggetto usa questo file',
+      count_other: '{{count}} oggetti usano questo file',
+      hasOtherFile: 'ha già un altro file',
+      noMatchTitle: 'Nessun oggetto trovato',
+      noMatchMessage: 'Prova con un altro nome, venditore o numero di fattura.',
+    },
+    deletion: {
+      action: 'Elimina il file',
+      title: 'Eliminare questo file?',
+      message_zero: 'Viene eliminato da tutti i tuoi telefoni. Non si può annullare.',
+      message_one: 'Viene tolto dal suo oggetto e da tutti i tuoi telefoni. Non si può annullare.',
+      message_other:
+        'Viene tolto da {{count}} oggetti e da tutti i tuoi telefoni. Non si può annullare.',
+      done: 'File eliminato',
+      goneMessage: 'Questo file non è più tra i tuoi documenti.',
+    },
+  },
+  report: {
+    title: 'Report PDF',
+    documentTitle: 'Report dell’oro posseduto',
+    export: 'Esporta il PDF',
+    fileName: 'zecchino-report-{{date}}.pdf',
+    scope: {
+      all: 'Il report elenca tutto ciò che possiedi. Per includere solo alcuni oggetti, selezionali in Oggetti.',
+      selected: 'Il report elenca solo gli oggetti che hai selezionato.',
+    },
+    soldItems_one: '1 oggetto selezionato è già stato venduto e resta escluso.',
+    soldItems_other: '{{count}} oggetti selezionati sono già stati venduti e restano esclusi.',
+    options: {
+      title: 'Includi',
+      showsCosts: {
+        title: 'Costo e guadagno',
+        subtitle: 'All’assicurazione di solito basta il valore',
+      },
+      showsLocations: { title: 'Luoghi di custodia', subtitle: 'Solo per una persona di fiducia' },
+    },
+    empty: {
+      title: 'Ancora niente da esportare',
+      message:
+        'Aggiungi il tuo oro, poi esporta un report per l’assicurazione, il commercialista o la famiglia.',
+      soldMessage:
+        'Gli oggetti selezionati sono già stati venduti. Trovi le vendite nel riepilogo fiscale.',
+    },
+    marketValue: 'Valore di mercato',
+    saleValue: 'Valore di vendita',
+    cost: 'Costo',
+    gain: 'Guadagno',
+    fineGold: 'Oro fino',
+    fineGrams: 'Oro fino, g',
+    goldPrice: 'Prezzo dell’oro',
+    simulatedPrice: 'Prezzo simulato dell’oro',
+    trend: 'Valore di questi oggetti nel tempo',
+    trendSummary: 'Valore di mercato da {{date}}, oggi {{amount}}',
+    byType: 'Per tipo',
+    item: 'Oggetto',
+    itemCount_one: '1 oggetto',
+    itemCount_other: '{{total}} oggetti',
+    quantity: 'Q.tà',
+    total: 'Totale',
+    unknownCost: 'Non indicato',
+    invoiceNumber: 'n. {{number}}',
+    location: 'Custodia: {{location}}',
+    pageNumber: 'Pagina {{number}} di {{total}}',
+    disclaimer:
+      'Basato sui dati inseriti dal titolare. Non è una perizia né una consulenza finanziaria o fiscale.',
+    notes: {
+      title: 'Come sono calcolati i valori',
+      values:
+        'Il valore di mercato è l’oro fino posseduto per il prezzo indicato. Il valore di vendita toglie lo spread del commerciante ({{spreads}}). Nessuno dei due comprende il valore numismatico.',
+      gain: 'Il guadagno è il valore di vendita meno il costo. Il costo comprende le spese, al cambio del giorno di acquisto.',
+      unknownCost_one:
+        'Per 1 oggetto il costo non è indicato. Il suo intero valore di vendita, {{amount}}, conta come guadagno ed è escluso dalla percentuale.',
+      unknownCost_other:
+        'Per {{count}} oggetti il costo non è indicato. Il loro intero valore di vendita, {{amount}}, conta come guadagno ed è escluso dalla percentuale.',
+      lateHistory: 'Il grafico parte dall’inizio dello storico dei prezzi: {{date}}.',
+      dollars: 'Gli importi sono convertiti dall’euro a {{rate}} dollari per euro.',
+    },
+  },
+};
 
-export const errors = {};
+export const errors = {
+  attachmentTypeUnsupported: 'Scegli un file PDF, JPEG, PNG o HEIC.',
+  attachmentContentMismatch: 'Il file è danneggiato, oppure non è del tipo indicato dal suo nome.',
+  attachmentUnreadable: 'Questo telefono non riesce più a leggere il file. Allegalo di nuovo.',
+  pdfViewerMissing:
+    'Nessuna app su questo telefono apre i PDF. Installa un lettore o condividi il file.',
+  zipTooLarge:
+    'Uno ZIP contiene fino a 4 GB e 65.000 file. Scegline meno, ad esempio un anno alla volta.',
+};

@@ -1,1 +1,4 @@
-export const documentPlatform = {};
+import { pdfViewer } from './pdfViewer.js';
+import { printer } from './printer.js';
+
+export const documentPlatform = { pdfViewer, printer };

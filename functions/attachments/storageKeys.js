@@ -1,0 +1,7 @@
+export function getUserKeyPrefix(userId) {
+  return `users/${userId}/`;
+}
+
+export function getStorageKey({ userId, attachmentId, variant }) {
+  return `${getUserKeyPrefix(userId)}attachments/${attachmentId}.${variant}`;
+}

@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { describeConversion, describeProofOfCost } from '../../../core/tax/taxTexts.js';
+import { calculateUnitCostEur, hasKnownCost } from '../../../core/valuation/itemValue.js';
+import { Banner } from '../../components/Banner/Banner.js';
+import { Button } from '../../components/Button/Button.js';
+import { Divider } from '../../components/Layout/Layout.js';
+import { ValueRow } from '../../components/ListRow/ValueRow.js';
+import { RouteRow } from '../../components/RouteRow/RouteRow.js';
+import { Sheet } from '../../components/Sheet/Sheet.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { useEuroFormatter } from '../../hooks/useTaxSummary.js';
+import { getGainColor } from '../../theme/tones.js';
+
+export function SaleCalculationSheet({ row, isOpen, onAddDocument, onClose }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { sale, item } = row;
+  return (
+    <Sheet isOpen={isOpen} title={`${sale.quantity} × ${item.name}`} onClose={onClose}>
+      <View>
+        <Calculation row={row} />
+        <Divider />
+        <RouteRow
+          routeName="ItemDetail"
+          params={{ itemId: item.id }}
+          icon="gold"
+          title={`${t(`common.origins.${item.origin}`)}, ${formatDate(item.purchaseDate)}`}
+          subtitle={describeProofOfCost(item, t)}
+          onBeforeOpen={onClose}
+        />
+      </View>
+      {!hasKnownCost(item) && <Banner message={t('tax.calculation.unknownCost')} />}
+      {!row.hasProofOfCost && (
+        <Button label={t('tax.withoutProof.action')} icon="paperclip" onPress={onAddDocument} />
+      )}
+    </Sheet>
+  );
+}
+
+function Calculation({ row: { sale, item, proceedsCents, costCents, gainCents } }) {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const formatEuros = useEuroFormatter();
+  const proceedsLabel = [
+    t('tax.calculation.proceeds', { date: formatters.formatDate(sale.date) }),
+    describeConversion(sale.proceeds, sale, formatters),
+  ];
+  const costLabel = t(
+    item.totalFees > 0 ? 'tax.calculation.costWithFees' : 'tax.calculation.cost',
+    {
+      quantity: sale.quantity,
+      unitCost: formatters.formatAmount(calculateUnitCostEur(item), 'EUR'),
+    },
+  );
+  return (
+    <>
+      <ValueRow
+        label={proceedsLabel.filter(Boolean).join('\n')}
+        value={formatEuros(proceedsCents)}
+      />
+      <ValueRow label={costLabel} value={formatEuros(-costCents)} />
+      <Divider />
+      <ValueRow
+        label={t('tax.gain')}
+        value={formatEuros(gainCents, { isSigned: true })}
+        valueColor={getGainColor(gainCents)}
+        isTotal
+      />
+    </>
+  );
+}

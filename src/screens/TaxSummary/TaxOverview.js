@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { TAX_RATE_PCT } from '../../../core/tax/taxSummary.js';
+import { AppText } from '../../components/AppText/AppText.js';
+import { Banner } from '../../components/Banner/Banner.js';
+import { ListCard } from '../../components/Card/ListCard.js';
+import { DisplayAmount } from '../../components/DisplayAmount/DisplayAmount.js';
+import { HeroCard } from '../../components/Hero/HeroCard.js';
+import { Column } from '../../components/Layout/Layout.js';
+import { ValueRow } from '../../components/ListRow/ValueRow.js';
+import { useEuroFormatter } from '../../hooks/useTaxSummary.js';
+import { getGainColor } from '../../theme/tones.js';
+import { styles } from './styles.js';
+
+export function TaxOverview({ summary, onAddDocument }) {
+  const { t } = useTranslation();
+  const formatEuros = useEuroFormatter();
+  const count = summary.saleCountWithoutProof;
+  return (
+    <Column gap="md" style={styles.overview}>
+      <EstimateCard summary={summary} />
+      <ListCard>
+        <ValueRow label={t('tax.purchases')} value={formatEuros(summary.purchasesCents)} />
+        <ValueRow label={t('tax.sales')} value={formatEuros(summary.proceedsCents)} />
+        <ValueRow label={t('tax.costBasis')} value={formatEuros(summary.costBasisCents)} />
+        <ValueRow
+          label={t('tax.gain')}
+          value={formatEuros(summary.gainCents, { isSigned: true })}
+          valueColor={getGainColor(summary.gainCents)}
+          isTotal
+        />
+      </ListCard>
+      {count > 0 && (
+        <Banner
+          icon="file-alert-outline"
+          title={t('tax.withoutProof.title', { count })}
+          message={t('tax.withoutProof.message', {
+            count,
+            amount: formatEuros(summary.taxWithoutProofCents),
+          })}
+          actionLabel={t('tax.withoutProof.action')}
+          onAction={() => onAddDocument(summary.saleRows.findLast((row) => !row.hasProofOfCost))}
+        />
+      )}
+    </Column>
+  );
+}
+
+/** A null `summary` is the loading state. */
+export function EstimateCard({ summary }) {
+  const { t } = useTranslation();
+  const formatEuros = useEuroFormatter();
+
+  function describeBasis({ saleRows, gainCents, year }) {
+    const values = { count: saleRows.length, amount: formatEuros(Math.abs(gainCents)), year };
+    return t(gainCents < 0 ? 'tax.basis.loss' : 'tax.basis.gain', values);
+  }
+
+  return (
+    <HeroCard>
+      <AppText color="textMuted">{t('tax.estimate', { rate: TAX_RATE_PCT })}</AppText>
+      <DisplayAmount cents={summary && summary.taxCents} formatCents={formatEuros} />
+      {summary && (
+        <AppText variant="caption" color="textMuted">
+          {describeBasis(summary)}
+        </AppText>
+      )}
+    </HeroCard>
+  );
+}

@@ -1,0 +1,71 @@
+import { buildFileNames } from '../../../core/attachments/documentNames.js';
+import { sumSizeBytes } from '../../../core/attachments/documents.js';
+import { AppError } from '../../../core/errors/appError.js';
+import { selectToday } from '../../store/deviceSlice.js';
+import { deleteExportedFiles, getExportUri, shareContent } from '../storage/shareFile.js';
+import { loadAttachmentFile } from './attachmentFiles.js';
+import { createZipWriter } from './zipWriter.js';
+
+// The limits of the ZIP format without its 64-bit extension, less room for headers.
+const MAX_ZIP_SIZE_BYTES = 4_000_000_000;
+const MAX_ZIP_FILE_COUNT = 65_000;
+
+function loadOriginal(services, document, options) {
+  return loadAttachmentFile(services, { attachmentId: document.id, variant: 'original' }, options);
+}
+
+export async function shareDocument(services, document) {
+  const [fileName] = buildFileNames([document], services.i18n.t);
+  const content = await loadOriginal(services, document);
+  await shareContent(services, { fileName, mimeType: document.mime, content });
+}
+
+/** Decrypts `document` to a temporary file for a PDF viewer, and resolves to that file's URI. */
+export async function writeViewableFile(services, document) {
+  const [fileName] = buildFileNames([document], services.i18n.t);
+  const uri = getExportUri(services, fileName);
+  await services.fileSystem.writeBytes(uri, await loadOriginal(services, document));
+  return uri;
+}
+
+export async function openPdf(services, document) {
+  await services.pdfViewer.openInOtherApp(await writeViewableFile(services, document));
+}
+
+/**
+ * Shares `documents` as one ZIP, or nothing if a file cannot be loaded or `signal` is aborted.
+ * `onProgress` gets the number of files written so far.
+ */
+export async function shareDocumentZip(services, documents, { onProgress, signal }) {
+  const { i18n, store, fileSystem, sharing } = services;
+  const sizeBytes = sumSizeBytes(documents);
+  if (sizeBytes > MAX_ZIP_SIZE_BYTES || documents.length > MAX_ZIP_FILE_COUNT) {
+    throw new AppError(
+      'zipTooLarge',
+      `${documents.length} files of ${sizeBytes} bytes exceed a ZIP`,
+    );
+  }
+  await deleteExportedFiles(services);
+  const zipName = i18n.t('documents.zip.fileName', { date: selectToday(store.getState()) });
+  const uri = getExportUri(services, zipName);
+  const fileNames = buildFileNames(documents, i18n.t);
+  let isComplete = false;
+  try {
+    const writer = await createZipWriter(fileSystem, uri);
+    for (const [index, document] of documents.entries()) {
+      const bytes = await loadOriginal(services, document, { shouldCache: false });
+      await writer.addFile(fileNames[index], bytes);
+      if (signal.aborted) {
+        return;
+      }
+      onProgress(index + 1);
+    }
+    await writer.finishArchive();
+    isComplete = true;
+  } finally {
+    if (!isComplete) {
+      await fileSystem.deleteFile(uri);
+    }
+  }
+  await sharing.shareFile({ uri, mimeType: 'application/zip' });
+}
