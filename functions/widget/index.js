@@ -1,3 +1,11 @@
-export function createWidgetFunctions() {
-  return {};
+import { onRequest } from 'firebase-functions/https';
+import { createLatestPricesHandler } from './getLatestPrices.js';
+
+export function createWidgetFunctions(context) {
+  return {
+    getLatestPrices: onRequest(
+      { invoker: 'public', maxInstances: 5 },
+      createLatestPricesHandler(context),
+    ),
+  };
 }
