@@ -1,1 +1,3 @@
-export const WIDGET_ROUTES = {};
+import { WidgetSettingsScreen } from '../../screens/WidgetSettings/WidgetSettingsScreen.js';
+
+export const WIDGET_ROUTES = { WidgetSettings: { component: WidgetSettingsScreen } };
