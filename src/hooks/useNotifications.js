@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { markNotificationsRead } from '../services/notifications/alertActions.js';
 import { selectNewestUnreadNotification, selectNotifications } from '../store/alertSelectors.js';
 import { selectIsForeground, selectIsOnline } from '../store/deviceSlice.js';
+import { selectIsLocked } from '../store/lockSlice.js';
 import { useServiceAction } from './useServices.js';
 
 /** Returns the recent notifications, newest first. */
@@ -15,16 +16,20 @@ export function useHasUnreadNotifications() {
   return useSelector((state) => selectNewestUnreadNotification(state) !== null);
 }
 
+function selectCanMarkRead(state) {
+  return selectIsForeground(state) && selectIsOnline(state) && !selectIsLocked(state);
+}
+
 /** Marks the notifications as read, on every device, while the calling screen is visible. */
 export function useMarkNotificationsRead() {
   const markRead = useServiceAction(markNotificationsRead);
   const newestCreatedAt = useSelector(selectNewestUnreadNotification)?.createdAt;
   const isFocused = useIsFocused();
-  const isReachable = useSelector((state) => selectIsForeground(state) && selectIsOnline(state));
+  const canMarkRead = useSelector(selectCanMarkRead);
 
   useEffect(() => {
-    if (newestCreatedAt && isFocused && isReachable) {
+    if (newestCreatedAt && isFocused && canMarkRead) {
       markRead(newestCreatedAt);
     }
-  }, [newestCreatedAt, isFocused, isReachable, markRead]);
+  }, [newestCreatedAt, isFocused, canMarkRead, markRead]);
 }

@@ -1,5 +1,6 @@
-import { getSettingsPath } from '../../core/account/documentPaths.js';
+import { getRecordPath, getSettingsPath } from '../../core/account/documentPaths.js';
 import { MINUTE_MS } from '../../core/dates/calendarDate.js';
+import { reviseItem } from '../../core/sync/itemMutations.js';
 import { buildItem } from '../support/builders.js';
 import { createPriceJobDriver } from '../support/priceJob.js';
 import { setUpTestServer } from '../support/serverHooks.js';
@@ -39,6 +40,28 @@ test('140 items added already in profit send nothing', async () => {
 
   expect(getMessages()).toEqual([]);
   expect((await readRecords(user, 'items')).filter((item) => item.inProfit)).toHaveLength(140);
+});
+
+test('lowering the cost of an item puts it in profit without a notice', async () => {
+  const user = await server.seedUser({ items: buildItems(1) });
+  await runTicks(99);
+  const [item] = await readRecords(user, 'items');
+  const itemReference = server.context.firestore.doc(getRecordPath(user.userId, 'items', item.id));
+  await itemReference.set(reviseItem(item, { unitPrice: 500 }));
+
+  await runTicks(99.5);
+
+  expect(getMessages()).toEqual([]);
+  expect(await readRecords(user, 'items')).toMatchObject([{ inProfit: true }]);
+});
+
+test('one run sets the profit state of at most 1,000 new items', async () => {
+  const user = await server.seedUser({ items: buildItems(1001) });
+
+  await runTicks(99);
+
+  const items = await readRecords(user, 'items');
+  expect(items.filter((item) => item.inProfit === null)).toHaveLength(1);
 });
 
 test('a price oscillating around break-even sends one notice', async () => {

@@ -2,9 +2,10 @@ import { LATEST_PRICES_PATH, PRICE_HISTORY_COLLECTION } from '../../core/account
 import { DAY_MS } from '../../core/dates/calendarDate.js';
 import { listHistoryRows, listPricePoints } from '../../core/prices/priceHistory.js';
 import { getMetalPrice } from '../../core/prices/quotes.js';
+import { createDevPriceAdapters } from '../../dev/functions/adapters/priceAdapters.js';
+import { createFakeClock } from '../fakes/platform/device.js';
 import { NOW_MS, TODAY } from '../support/builders.js';
 import { connectToServer } from '../support/emulatorDevice.js';
-import { createFakeClock } from '../fakes/platform/device.js';
 import { createPriceJobDriver } from '../support/priceJob.js';
 import { setUpTestServer } from '../support/serverHooks.js';
 
@@ -32,6 +33,14 @@ test('a signed-in user reads the published tick', async () => {
   const { quotes, isSimulated } = await backend.prices.fetchLatestPrices();
   expect(getMetalPrice(quotes, 'gold').eurPerGram).toBeCloseTo(100);
   expect(isSimulated).toBe(false);
+});
+
+test("the dev feed's prices are published as simulated", async () => {
+  Object.assign(server.context, createDevPriceAdapters(server.context));
+
+  await runJob();
+
+  expect(await server.readDocument(LATEST_PRICES_PATH)).toMatchObject({ isSimulated: true });
 });
 
 test('a failed series keeps its last quote while the others are published', async () => {

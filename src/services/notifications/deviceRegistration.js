@@ -41,8 +41,8 @@ async function uploadToken({ backend, clock, keyValueStorage, pushNotifications 
     sessionsValidAfter: account.sessionsValidAfter,
     date: getUtcDate(clock.now()),
   });
+  await keyValueStorage.setItem(PUSH_TOKEN_KEY, device.pushToken);
   if ((await keyValueStorage.getItem(REGISTRATION_KEY)) !== registration) {
-    await keyValueStorage.setItem(PUSH_TOKEN_KEY, device.pushToken);
     await backend.callFunction('registerDevice', device);
     await keyValueStorage.setItem(REGISTRATION_KEY, registration);
   }
