@@ -1,3 +1,6 @@
-export function createNewsFunctions() {
-  return {};
+import { defineCallable } from '../callables/defineCallable.js';
+import { getNews } from './getNews.js';
+
+export function createNewsFunctions(context) {
+  return { getNews: defineCallable(context, getNews) };
 }

@@ -1,3 +1,1 @@
-export function createDevNewsAdapters() {
-  return {};
-}
+export { createFakeNewsAdapters as createDevNewsAdapters } from '../../../test/fakes/adapters/newsAdapters.js';

@@ -1,1 +1,21 @@
-export const TOOL_ROUTES = {};
+import { ArticleScreen } from '../../screens/Article/ArticleScreen.js';
+import { DealersScreen } from '../../screens/Dealers/DealersScreen.js';
+import { GoldSilverRatioScreen } from '../../screens/GoldSilverRatio/GoldSilverRatioScreen.js';
+import { ManualArticleScreen } from '../../screens/Manual/ManualArticleScreen.js';
+import { ManualScreen } from '../../screens/Manual/ManualScreen.js';
+import { MetalDetailScreen } from '../../screens/MetalDetail/MetalDetailScreen.js';
+import { NewsScreen } from '../../screens/News/NewsScreen.js';
+import { PurityCalculatorScreen } from '../../screens/PurityCalculator/PurityCalculatorScreen.js';
+import { VideoScreen } from '../../screens/Video/VideoScreen.js';
+
+export const TOOL_ROUTES = {
+  Article: { component: ArticleScreen },
+  Dealers: { component: DealersScreen },
+  GoldSilverRatio: { component: GoldSilverRatioScreen },
+  Manual: { component: ManualScreen },
+  ManualArticle: { component: ManualArticleScreen },
+  MetalDetail: { component: MetalDetailScreen },
+  News: { component: NewsScreen },
+  PurityCalculator: { component: PurityCalculatorScreen },
+  Video: { component: VideoScreen },
+};

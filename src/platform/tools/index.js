@@ -1,1 +1,6 @@
-export const toolPlatform = {};
+import { location } from './location.js';
+import { maps } from './maps.js';
+import { VideoPlayer } from './VideoPlayer.js';
+import { WebPage } from './WebPage.js';
+
+export const toolPlatform = { location, maps, VideoPlayer, WebPage };
