@@ -1,4 +1,5 @@
 import { useFormik } from 'formik';
+import { Keyboard } from 'react-native';
 import { useAsyncAction } from './useAsyncAction.js';
 import { useErrorText } from './useErrorText.js';
 
@@ -17,6 +18,7 @@ export function useCredentialForm({ schema, initialValues, fieldNamesByErrorCode
   });
 
   async function submitValues(values, { setFieldError }) {
+    Keyboard.dismiss();
     try {
       await onSubmit(schema.cast(values));
     } catch (error) {

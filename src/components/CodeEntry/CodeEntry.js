@@ -19,7 +19,7 @@ export function CodeEntry({ title, message, sendCode, verifyCode, onBack }) {
     : t('verification.validity', { minutes: CODE_LIFETIME_MINUTES });
 
   return (
-    <Screen title={title} onBack={onBack} footer={<ResendFooter entry={entry} />}>
+    <Screen title={title} onBack={onBack}>
       <EmptyState icon="email-lock-outline" title={t('verification.heading')} message={message} />
       <CodeInput
         value={entry.code}
@@ -34,27 +34,27 @@ export function CodeEntry({ title, message, sendCode, verifyCode, onBack }) {
       >
         {entry.codeErrorText ?? statusText}
       </AppText>
+      {entry.sendErrorText && <Banner icon="email-alert-outline" message={entry.sendErrorText} />}
+      <ResendControl entry={entry} />
     </Screen>
   );
 }
 
-function ResendFooter({ entry }) {
+function ResendControl({ entry: { isSending, resendDelaySeconds, resendCode } }) {
   const { t } = useTranslation();
-  const { isSending, resendDelaySeconds, sendErrorText } = entry;
-  const idleLabel =
-    resendDelaySeconds > 0
-      ? t('verification.resendIn', { seconds: resendDelaySeconds })
-      : t('verification.resend');
+  if (resendDelaySeconds > 0) {
+    return (
+      <AppText variant="caption" color="textMuted" align="center">
+        {t('verification.resendIn', { seconds: resendDelaySeconds })}
+      </AppText>
+    );
+  }
   return (
-    <>
-      {sendErrorText && <Banner icon="email-alert-outline" message={sendErrorText} />}
-      <Button
-        variant="secondary"
-        label={isSending ? t('verification.sending') : idleLabel}
-        isLoading={isSending}
-        isDisabled={resendDelaySeconds > 0}
-        onPress={entry.resendCode}
-      />
-    </>
+    <Button
+      variant="secondary"
+      label={t(isSending ? 'verification.sending' : 'verification.resend')}
+      isLoading={isSending}
+      onPress={resendCode}
+    />
   );
 }

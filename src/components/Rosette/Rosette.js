@@ -9,6 +9,7 @@ const BANDS = [
   { radius: 92, amplitude: 7, waveCount: 18, strandCount: 3, opacity: 0.14 },
 ];
 const POINTS_PER_WAVE = 16;
+const STROKE_WIDTH = 0.7;
 
 function buildStrandPath({ radius, amplitude, waveCount }, phase) {
   const pointCount = waveCount * POINTS_PER_WAVE;
@@ -41,7 +42,7 @@ export function Rosette({ size, children }) {
             fill="none"
             stroke={BRAND_COLORS.chartGold}
             strokeOpacity={opacity}
-            strokeWidth={0.45}
+            strokeWidth={(STROKE_WIDTH * 200) / size}
           />
         ))}
       </Svg>

@@ -63,19 +63,19 @@ export const messages = {
     title: 'Two-step verification',
     heading: 'Enter your code',
     messages: {
-      signIn: 'To finish signing in, enter the 6-digit code we e-mail to {{email}}.',
+      signIn: 'To finish signing in, enter the 6-digit code we send to {{email}}.',
       enable:
-        'To turn it on, enter the 6-digit code we e-mail to {{email}}. Your other devices will be signed out.',
-      disable: 'To turn it off, enter the 6-digit code we e-mail to {{email}}.',
+        'To turn it on, enter the 6-digit code we send to {{email}}. Your other devices will be signed out.',
+      disable: 'To turn it off, enter the 6-digit code we send to {{email}}.',
       passwordChanged:
-        'Your password has changed. To stay signed in, enter the 6-digit code we e-mail to {{email}}.',
+        'Your password has changed. To stay signed in, enter the 6-digit code we send to {{email}}.',
     },
     codeLabel: '6-digit code',
     validity: 'A code works for {{minutes}} minutes.',
     checking: 'Checking…',
     sending: 'Sending the code…',
     resend: 'Send a new code',
-    resendIn: 'New code in {{seconds}} s',
+    resendIn: 'You can ask for a new code in {{seconds}} s',
   },
   lock: {
     enterTitle: 'Enter your PIN',
@@ -124,7 +124,7 @@ export const messages = {
     offline: 'You are offline. These settings need a connection.',
     pin: {
       title: 'Change PIN',
-      subtitle: 'Asked at launch and after 2 minutes away',
+      subtitle: 'Locks after 2 minutes away',
       currentTitle: 'Enter your current PIN',
       newTitle: 'Choose a new PIN',
       changed: 'PIN changed',
@@ -135,7 +135,7 @@ export const messages = {
       unavailableSubtitle: 'Set one up in your phone’s settings first',
     },
     twoFactor: {
-      subtitle: 'A code by e-mail at each sign-in',
+      subtitle: 'An e-mailed code to sign in',
       enabled: 'Two-step verification is on',
       disabled: 'Two-step verification is off',
     },
@@ -180,10 +180,8 @@ export const messages = {
     warningMessage:
       'All your items, sales, alerts, photos and documents are deleted, and every device is signed out.',
     subscription: {
-      general:
-        'This does not cancel a subscription. If you have one, cancel it in the App Store or Google Play.',
-      renewing:
-        'Your subscription keeps renewing until you cancel it in the App Store or Google Play.',
+      general: 'This does not cancel a subscription. If you have one, cancel it in {{storeName}}.',
+      renewing: 'Your subscription keeps renewing until you cancel it in {{storeName}}.',
       manage: 'Manage',
     },
     exportSection: 'Keep a copy first',
@@ -254,7 +252,7 @@ export const messages = {
       },
       subscription: {
         title: 'Premium',
-        text: 'The 7-day trial needs no card and ends by itself. A subscription is billed by the App Store or Google Play and renews until you cancel it there; refunds follow the store’s rules. When Premium ends, your items stay yours to see, edit and back up.',
+        text: 'The 7-day trial needs no card and ends by itself. A subscription is billed by your phone’s app store and renews until you cancel it there; refunds follow the store’s rules. When Premium ends, your items stay yours to see, edit and back up.',
       },
       availability: {
         title: 'Availability',

@@ -75,7 +75,7 @@ export const messages = {
     checking: 'Verifica in corso…',
     sending: 'Invio del codice…',
     resend: 'Invia un nuovo codice',
-    resendIn: 'Nuovo codice tra {{seconds}} s',
+    resendIn: 'Puoi chiederne uno nuovo tra {{seconds}} s',
   },
   lock: {
     enterTitle: 'Inserisci il PIN',
@@ -125,7 +125,7 @@ export const messages = {
     offline: 'Sei offline. Queste opzioni richiedono una connessione.',
     pin: {
       title: 'Cambia PIN',
-      subtitle: 'Richiesto all’avvio e dopo 2 minuti fuori dall’app',
+      subtitle: 'Blocco dopo 2 minuti fuori dall’app',
       currentTitle: 'Inserisci il PIN attuale',
       newTitle: 'Scegli un nuovo PIN',
       changed: 'PIN cambiato',
@@ -180,10 +180,8 @@ export const messages = {
     warningMessage:
       'Oggetti, vendite, avvisi, foto e documenti vengono eliminati e ogni dispositivo viene disconnesso.',
     subscription: {
-      general:
-        'L’abbonamento non viene disdetto. Se ne hai uno, disdicilo nell’App Store o su Google Play.',
-      renewing:
-        'L’abbonamento continua a rinnovarsi finché non lo disdici nell’App Store o su Google Play.',
+      general: 'L’abbonamento non viene disdetto. Se ne hai uno, disdicilo su {{storeName}}.',
+      renewing: 'L’abbonamento continua a rinnovarsi finché non lo disdici su {{storeName}}.',
       manage: 'Gestisci',
     },
     exportSection: 'Prima salva una copia',
@@ -255,7 +253,7 @@ export const messages = {
       },
       subscription: {
         title: 'Premium',
-        text: 'La prova di 7 giorni non richiede una carta e termina da sola. L’abbonamento è addebitato dall’App Store o da Google Play e si rinnova finché non lo disdici lì; i rimborsi seguono le regole dello store. Finito Premium, puoi sempre vedere e modificare i tuoi oggetti e salvarne un backup.',
+        text: 'La prova di 7 giorni non richiede una carta e termina da sola. L’abbonamento è addebitato dallo store del telefono e si rinnova finché non lo disdici lì; i rimborsi seguono le regole dello store. Finito Premium, puoi sempre vedere e modificare i tuoi oggetti e salvarne un backup.',
       },
       availability: {
         title: 'Disponibilità',

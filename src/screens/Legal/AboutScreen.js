@@ -3,9 +3,8 @@ import { AppText } from '../../components/AppText/AppText.js';
 import { Banner } from '../../components/Banner/Banner.js';
 import { ListCard } from '../../components/Card/ListCard.js';
 import { Hero } from '../../components/Hero/Hero.js';
-import { ItemArt } from '../../components/ItemArt/ItemArt.js';
 import { ListRow } from '../../components/ListRow/ListRow.js';
-import { Rosette } from '../../components/Rosette/Rosette.js';
+import { LogoRosette } from '../../components/Rosette/LogoRosette.js';
 import { Screen } from '../../components/Screen/Screen.js';
 import { SectionTitle } from '../../components/SectionTitle/SectionTitle.js';
 import { useServices } from '../../hooks/useServices.js';
@@ -26,9 +25,7 @@ export function AboutScreen() {
   return (
     <Screen title={t('legal.titles.About')}>
       <Hero style={[styles.summary, styles.identity]}>
-        <Rosette size={150}>
-          <ItemArt group="logo" size={72} />
-        </Rosette>
+        <LogoRosette size={170} />
         <AppText variant="title">Zecchino</AppText>
         <AppText variant="caption" weight="medium" color="primary">
           {t('legal.about.version', { version: build.version })}

@@ -1,12 +1,9 @@
 import { Banner } from '../../components/Banner/Banner.js';
 import { Button } from '../../components/Button/Button.js';
-import { EmptyState } from '../../components/EmptyState/EmptyState.js';
-import { Icon } from '../../components/Icon/Icon.js';
 import { Column } from '../../components/Layout/Layout.js';
-import { Rosette } from '../../components/Rosette/Rosette.js';
+import { RosetteMessage } from '../../components/Rosette/RosetteMessage.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useErrorText } from '../../hooks/useErrorText.js';
-import { styles } from './styles.js';
 
 /** A full-screen question. Sheets and toasts are below the lock, so it cannot use them. */
 export function LockPrompt({
@@ -22,17 +19,7 @@ export function LockPrompt({
   const answer = useAsyncAction((handleAnswer) => handleAnswer(), { showsErrorInline: true });
   return (
     <>
-      <Column justify="center" style={styles.prompt}>
-        <EmptyState
-          title={title}
-          message={message}
-          illustration={
-            <Rosette size={240}>
-              <Icon name={icon} size={56} />
-            </Rosette>
-          }
-        />
-      </Column>
+      <RosetteMessage icon={icon} title={title} message={message} />
       <Column gap="md">
         {answer.error && <Banner tone="error" message={getErrorText(answer.error)} />}
         <Button

@@ -5,5 +5,4 @@ export const styles = StyleSheet.create({
   app: { flex: 1 },
   cover: { alignItems: 'center', justifyContent: 'center' },
   content: { flexGrow: 1, paddingHorizontal: SPACING.gutter },
-  prompt: { flexGrow: 1, paddingBottom: SPACING.xl },
 });

@@ -2,12 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PASSWORD_RESET_SCHEMA } from '../../../core/account/credentialSchemas.js';
 import { AuthScreen } from '../../components/AuthScreen/AuthScreen.js';
-import { Button } from '../../components/Button/Button.js';
-import { TextButton } from '../../components/Button/TextButton.js';
 import { EmailField } from '../../components/CredentialFields/EmailField.js';
 import { SubmitFooter } from '../../components/CredentialFields/SubmitFooter.js';
 import { useCredentialForm } from '../../hooks/useCredentialForm.js';
 import { useSessionActions } from '../../hooks/useSession.js';
+import { ResetLinkSent } from './ResetLinkSent.js';
 
 /** Route params: `email`, the initial value of the field. */
 export function PasswordResetScreen({ navigation, route }) {
@@ -26,13 +25,11 @@ export function PasswordResetScreen({ navigation, route }) {
 
   if (recipient) {
     return (
-      <AuthScreen
-        heading={t('auth.reset.sentHeading')}
-        message={t('auth.reset.sentMessage', { email: recipient })}
-        footer={<Button variant="gold" label={t('common.done')} onPress={navigation.goBack} />}
-      >
-        <TextButton label={t('auth.reset.tryAgain')} onPress={() => setRecipient(null)} />
-      </AuthScreen>
+      <ResetLinkSent
+        email={recipient}
+        onRetry={() => setRecipient(null)}
+        onDone={navigation.goBack}
+      />
     );
   }
   return (

@@ -1,6 +1,6 @@
 import { View, useWindowDimensions } from 'react-native';
 import { ItemArt } from '../../components/ItemArt/ItemArt.js';
-import { Rosette } from '../../components/Rosette/Rosette.js';
+import { LogoRosette } from '../../components/Rosette/LogoRosette.js';
 import { styles } from './styles.js';
 
 // Positions and sizes are fractions of the rosette's size.
@@ -16,8 +16,7 @@ export function WelcomeArt() {
   const { width, height } = useWindowDimensions();
   const size = Math.max(150, Math.min(width * 0.88, height - TEXT_AND_BUTTONS_HEIGHT));
   return (
-    <Rosette size={size}>
-      <ItemArt group="logo" size={size * 0.36} />
+    <LogoRosette size={size}>
       {SATELLITES.map(({ group, left, top, scale, rotate }) => (
         <View
           key={group}
@@ -29,6 +28,6 @@ export function WelcomeArt() {
           <ItemArt group={group} size={scale * size} />
         </View>
       ))}
-    </Rosette>
+    </LogoRosette>
   );
 }
