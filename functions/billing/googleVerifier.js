@@ -92,7 +92,8 @@ function parseSubscription(body, purchaseToken) {
     return null;
   }
   const state = STATES_BY_SUBSCRIPTION_STATE[body.subscriptionState];
-  const expiresAt = Date.parse(lineItem.expiryTime) || null;
+  const wasNeverPaid = body.subscriptionState.startsWith('SUBSCRIPTION_STATE_PENDING');
+  const expiresAt = wasNeverPaid ? null : Date.parse(lineItem.expiryTime) || null;
   const isPaid = state === 'active' || state === 'gracePeriod';
   if (!state || (isPaid && expiresAt === null)) {
     throw createStoreError(`${QUERY_NAME} returned an unknown subscriptionState or no expiryTime`);

@@ -1,5 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '../../core/dates/calendarDate.js';
 import { getPurchaseCollection } from './purchaseRecords.js';
+import { savePurchase } from './savePurchase.js';
 import { syncPurchase } from './syncPurchase.js';
 
 export const JOB_TIMEOUT_SECONDS = 540;
@@ -31,6 +32,10 @@ async function checkPurchase(context, snapshot) {
   const isKnownToStore = (await syncPurchase(context, purchase)) !== null;
   // A wrong APP_ID also makes tokens unknown, so that response never shortens a plan.
   if (!isKnownToStore && purchase.premiumEndsAt <= nowMs) {
-    await snapshot.ref.update({ nextCheckAt: null });
+    await savePurchase(context.firestore, {
+      appStore: purchase.appStore,
+      subscription: { ...purchase, state: 'expired', isAutoRenewing: false },
+      verifiedAt: nowMs,
+    });
   }
 }

@@ -159,7 +159,7 @@ export const messages = {
     trialEnd: 'Fine della prova',
     afterTrial: 'Dopo',
     noCharge: 'Nessun addebito',
-    manageHint: 'Cambia metodo di pagamento o disdici',
+    manageHint: 'Cambia pagamento o disdici',
     restoreHint: 'Se hai già un abbonamento',
     features: 'Incluso in Premium',
     dataStays:

@@ -92,6 +92,9 @@ function getOutcome(services, verificationResults) {
   if (verificationResults.includes('purchaseOwnedByAnotherAccount')) {
     throw new AppError('purchaseOwnedByAnotherAccount', 'the purchase belongs to another account');
   }
+  if (verificationResults.includes('purchaseInvalid')) {
+    throw new AppError('purchaseUnconfirmed', "the store's server does not know the purchase");
+  }
   return verificationResults.includes('pending') ? 'pending' : null;
 }
 

@@ -95,6 +95,7 @@ test.each([
     { state: 'PENDING', lineItem: { expiryTime: undefined } },
     { state: 'pending', expiresAt: null, needsAcknowledgement: false },
   ],
+  ['an abandoned payment', { state: 'PENDING_PURCHASE_CANCELED' }, { expiresAt: null }],
   ['a grace period', { state: 'IN_GRACE_PERIOD' }, { state: 'gracePeriod' }],
   ['an account hold', { state: 'ON_HOLD' }, { state: 'onHold' }],
   ['a pause', { state: 'PAUSED' }, { state: 'paused' }],

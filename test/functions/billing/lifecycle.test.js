@@ -120,6 +120,15 @@ describe('subscriptionJob', () => {
     expect(await server.readCollection('purchases')).toMatchObject([{ nextCheckAt: null }]);
   });
 
+  test('an unknown token whose plan has ended does not block a new subscription', async () => {
+    const user = await createSubscriber(server);
+    getVerifier().fetchSubscription = async () => null;
+
+    await runJobAfter(90 * DAY_MS);
+
+    expect((await user.readStatus()).hasSubscription).toBe(false);
+  });
+
   test('retries a failed acknowledgement after an hour', async () => {
     const user = await createBillingUser(server);
     const verifier = getVerifier();

@@ -106,6 +106,14 @@ describe('restore', () => {
     expect(await restore(services)).toBe('nothingToRestore');
   });
 
+  test("a purchase that the store's server does not know yet is unconfirmed", async () => {
+    const verifyPurchase = { errorCode: 'purchaseInvalid' };
+    const services = await createServices({ functions: { verifyPurchase } });
+    await services.appStore.savePurchase(UNFINISHED_PURCHASE);
+
+    await expect(restore(services)).rejects.toMatchObject({ code: 'purchaseUnconfirmed' });
+  });
+
   test("rejects another account's purchase", async () => {
     const errorCode = 'purchaseOwnedByAnotherAccount';
     const services = await createServices({ functions: { verifyPurchase: { errorCode } } });
