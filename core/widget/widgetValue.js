@@ -1,6 +1,7 @@
 // The value that the app publishes to shared storage. docs/widget.md describes each field.
 import { createFormatters } from '../format/formatters.js';
 import { getPlan } from '../plan/plan.js';
+import { getPlanEndsAt } from '../plan/planStatus.js';
 import { hasKnownCost } from '../valuation/itemValue.js';
 import { calculatePortfolioValue } from '../valuation/portfolioValue.js';
 
@@ -31,7 +32,7 @@ export function getWidgetPlanEnd(account, lastSyncedAt) {
   if (account.isAutoRenewing && getPlan(account, lastSyncedAt) === 'premium') {
     return null;
   }
-  return Math.max(account.trialEndsAt ?? 0, account.premiumEndsAt ?? 0);
+  return getPlanEndsAt(account);
 }
 
 export function hasPlanEnded(planEndsAt, nowMs) {
