@@ -1,5 +1,5 @@
-// An article is `{ id, title, body, keywords }`. `keywords` holds the words that users ask with and
-// that the text lacks; it is searched but never shown.
+// An article is `{ id, title, body, keywords, questions }`. The last two hold the words and phrases
+// with which users ask about it; they are searched but never shown.
 import { ENGLISH_ARTICLES } from './englishArticles.js';
 import { ITALIAN_ARTICLES } from './italianArticles.js';
 

@@ -115,7 +115,9 @@ describe('the list', () => {
   test('states its date and asks to check before a visit', async () => {
     await renderApp(LOCATED);
 
-    expect(await screen.findByText(/as of January 2027.*check before you visit/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText('As of January 2027: check before you visit.'),
+    ).toBeOnTheScreen();
   });
 
   test('says when it has no dealer nearby', async () => {

@@ -3,6 +3,9 @@ import { buildQuotes } from '../support/builders.js';
 import { fillField, pressButton, pressByRole } from '../support/interactions.js';
 import { getCurrentRoute, renderApp } from '../support/renderApp.js';
 
+const mockLoadCityRows = jest.fn(() => []);
+jest.mock('../../src/assets/data/cities.generated.json', () => mockLoadCityRows());
+
 const TOOLS = { name: 'Main', params: { tab: 'tools' } };
 const GOLD = { name: 'MetalDetail', params: { metal: 'gold' } };
 const RATIO = { name: 'GoldSilverRatio' };
@@ -54,6 +57,15 @@ describe('the Tools tab', () => {
     await pressButton(/^Tax,/);
 
     expect(getCurrentRoute().name).toBe(expectedRouteName);
+  });
+
+  test('loads the city list only when the dealer finder opens', async () => {
+    await renderApp({ route: TOOLS });
+    expect(mockLoadCityRows).not.toHaveBeenCalled();
+
+    await pressButton(/^Dealers/);
+
+    expect(mockLoadCityRows).toHaveBeenCalledTimes(1);
   });
 
   test('counts the active alerts', async () => {

@@ -1,3 +1,2 @@
-export function createDevAssistantAdapters() {
-  return {};
-}
+// Development has no model server, so the assistant answers with the manual's articles.
+export { createFakeAssistantAdapters as createDevAssistantAdapters } from '../../../test/fakes/adapters/assistantAdapters.js';

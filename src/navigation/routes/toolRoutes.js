@@ -1,4 +1,5 @@
 import { ArticleScreen } from '../../screens/Article/ArticleScreen.js';
+import { AssistantScreen } from '../../screens/Assistant/AssistantScreen.js';
 import { DealersScreen } from '../../screens/Dealers/DealersScreen.js';
 import { GoldSilverRatioScreen } from '../../screens/GoldSilverRatio/GoldSilverRatioScreen.js';
 import { ManualArticleScreen } from '../../screens/Manual/ManualArticleScreen.js';
@@ -10,6 +11,7 @@ import { VideoScreen } from '../../screens/Video/VideoScreen.js';
 
 export const TOOL_ROUTES = {
   Article: { component: ArticleScreen },
+  Assistant: { component: AssistantScreen },
   Dealers: { component: DealersScreen },
   GoldSilverRatio: { component: GoldSilverRatioScreen },
   Manual: { component: ManualScreen },

@@ -5,7 +5,6 @@ import { sortByDistance } from '../../../core/dealers/geography.js';
 import { AppText } from '../../components/AppText/AppText.js';
 import { Banner } from '../../components/Banner/Banner.js';
 import { Column } from '../../components/Layout/Layout.js';
-import { SectionTitle } from '../../components/SectionTitle/SectionTitle.js';
 import { useIsOnline } from '../../hooks/useDevice.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { DealerCard } from './DealerCard.js';
@@ -34,16 +33,21 @@ export function DealerList({ directory, origin, onRegionChange }) {
       {dealers[0].distanceKm > NEARBY_RADIUS_KM && (
         <Banner tone="neutral" message={t('dealers.noneNearby', { distance: NEARBY_RADIUS_KM })} />
       )}
-      <SectionTitle>
-        {origin.name ? t('dealers.nearCity', { city: origin.name }) : t('dealers.nearYou')}
-      </SectionTitle>
+      <Column>
+        <AppText role="heading" variant="heading">
+          {origin.name ? t('dealers.nearCity', { city: origin.name }) : t('dealers.nearYou')}
+        </AppText>
+        <AppText variant="caption" color="textMuted">
+          {t('dealers.collectedOn', { month: formatDate(directory.collectedOn, 'monthYear') })}
+        </AppText>
+      </Column>
     </Column>
   );
 
   const footer = (
     <Column gap="sm">
       <AppText variant="caption" color="textMuted">
-        {t('dealers.disclaimer', { month: formatDate(directory.collectedOn, 'monthYear') })}
+        {t('dealers.disclaimer')}
       </AppText>
       <AppText variant="caption" color="textMuted">
         {t('dealers.credits')}

@@ -9,10 +9,9 @@ import { Icon } from '../../components/Icon/Icon.js';
 import { Column } from '../../components/Layout/Layout.js';
 import { ListRow } from '../../components/ListRow/ListRow.js';
 import { SectionTitle } from '../../components/SectionTitle/SectionTitle.js';
-import { Skeleton, SkeletonList } from '../../components/Skeleton/Skeleton.js';
 import { useServices } from '../../hooks/useServices.js';
-import { RADIUS } from '../../theme/tokens.js';
-import { MAP_HEIGHT, useStyles } from './styles.js';
+import { DealerListSkeleton } from './DealerListSkeleton.js';
+import { useStyles } from './styles.js';
 
 const SUGGESTED_CITY_COUNT = 6;
 
@@ -36,12 +35,7 @@ function OriginOptions({ cityRows, query, locationStatus, onSelectCity, onReques
     return <CityMatches cities={searchCities(cityRows, query)} onSelectCity={onSelectCity} />;
   }
   if (!cityRows || locationStatus === 'locating') {
-    return (
-      <Column gap="md">
-        <Skeleton height={MAP_HEIGHT} radius={RADIUS.card} />
-        <SkeletonList rowCount={3} />
-      </Column>
-    );
+    return <DealerListSkeleton />;
   }
   return (
     <Column gap="md">
