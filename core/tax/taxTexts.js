@@ -13,7 +13,8 @@ export function listAssumptions(t) {
 /** The word before an invoice number also keeps Excel from reading "1/2020" as a date. */
 export function describeProofOfCost(item, t) {
   if (item.invoiceNumber?.trim()) {
-    return t('documents.numberedInvoice', { number: item.invoiceNumber });
+    const key = item.origin === 'purchase' ? 'documents.numberedInvoice' : 'tax.proof.numbered';
+    return t(key, { number: item.invoiceNumber });
   }
   return t(item.documentId ? 'tax.proof.document' : 'tax.proof.none');
 }

@@ -6,7 +6,7 @@
  */
 import path from 'node:path';
 import { launchChromium } from '../../scripts/launchChromium.js';
-import { buildItem } from '../../test/support/builders.js';
+import { buildItem, buildSale } from '../../test/support/builders.js';
 import { buildSamplePortfolio, generatePortfolio } from '../../test/support/portfolios.js';
 import {
   listSimulatedGoldPrices,
@@ -24,6 +24,20 @@ function buildLongTextItems() {
     const texts = { name: text, seller: text, storageLocation: text.toLowerCase() };
     return buildItem({ ...texts, invoiceNumber: '<b>=1+1', quantity: 250 });
   });
+}
+
+function buildUndocumentedSales() {
+  const { items, sales } = buildSamplePortfolio();
+  const inheritedItem = buildItem({ origin: 'inheritance', unitPrice: null });
+  const dollars = { currency: 'USD', currencyUnitsPerEur: 1.17 };
+  return {
+    items: [...items, inheritedItem],
+    sales: [
+      ...sales,
+      buildSale({ itemId: 'marengo_it', date: '2026-06-03', buyer: 'Oro & Zecca', ...dollars }),
+      buildSale({ itemId: inheritedItem.id, date: '2026-01-01' }),
+    ],
+  };
 }
 
 function buildSamples() {
@@ -44,7 +58,7 @@ function buildSamples() {
       showsLocations: true,
       language: 'it',
     }),
-    tax: renderTaxHtml(buildSamplePortfolio()),
+    tax: renderTaxHtml(buildUndocumentedSales()),
     'tax-it': renderTaxHtml({ ...busyYear, language: 'it' }),
   };
 }

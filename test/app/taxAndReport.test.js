@@ -62,7 +62,7 @@ describe('the tax summary', () => {
     await renderRoute('TaxSummary', { pickedFile: PDF_FILE, isOnline: false });
     await screen.findByText(/the estimate is €364.00/);
 
-    await pressButton('Add the document');
+    await pressButton(/Add the document/);
     await pressButton(/Choose a file/);
 
     await screen.findByLabelText(/Document attached/);

@@ -109,7 +109,7 @@ export const SCREENSHOTS = [
   buildEntry('editor', ['ItemEditor', { itemId: 'krugerrand_1oz' }], { height: 1100 }),
   buildEntry('tax', TAX),
   buildEntry('tax-assumptions', TAX, { height: 1700 }),
-  buildEntry('tax-calculation', TAX, { buttons: [/^1 × Marengo/] }),
+  buildEntry('tax-calculation', TAX, { buttons: [/^1 × /] }),
   buildEntry('tax-add-document', TAX, { buttons: ['tax.withoutProof.action'] }),
   buildEntry('tax-export', TAX, { buttons: ['tax.export.action'] }),
   buildEntry('tax-no-sales', TAX, { buttons: [/^2025$/] }),

@@ -5,6 +5,7 @@ import { useDocumentActions } from '../../hooks/useDocuments.js';
 import { useErrorText } from '../../hooks/useErrorText.js';
 import { useServices } from '../../hooks/useServices.js';
 import { Banner } from '../Banner/Banner.js';
+import { Button } from '../Button/Button.js';
 import { ListRow } from '../ListRow/ListRow.js';
 import { Sheet } from '../Sheet/Sheet.js';
 import { RecentDocuments } from './RecentDocuments.js';
@@ -77,12 +78,14 @@ function StatusBanner({ isRunning, error }) {
   const getErrorText = useErrorText();
   if (error?.code === 'cameraDenied') {
     return (
-      <Banner
-        icon="camera-off-outline"
-        message={getErrorText(error)}
-        actionLabel={t('documents.sources.openSettings')}
-        onAction={links.openSystemSettings}
-      />
+      <>
+        <Banner icon="camera-off-outline" message={getErrorText(error)} />
+        <Button
+          label={t('documents.sources.openSettings')}
+          variant="secondary"
+          onPress={links.openSystemSettings}
+        />
+      </>
     );
   }
   if (error) {

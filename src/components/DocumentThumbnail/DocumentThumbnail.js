@@ -21,7 +21,7 @@ function ImageThumbnail({ document, isLarge }) {
   const styles = useStyles();
   const { uri, error } = useDocumentUri(document, document.hasThumbnail ? 'thumbnail' : 'original');
   if (!uri) {
-    const iconName = error ? 'image-off-outline' : 'image-outline';
+    const iconName = error ? 'cloud-download-outline' : 'image-outline';
     return <Icon name={iconName} size={isLarge ? 36 : 22} color="textMuted" />;
   }
   return (

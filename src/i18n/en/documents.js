@@ -162,6 +162,7 @@ export const errors = {
   attachmentContentMismatch: 'This file is damaged, or it is not the type that its name says.',
   attachmentUnreadable: 'This phone can no longer read the file. Please add it again.',
   pdfViewerMissing: 'No app on this phone opens PDFs. Install a PDF reader, or share the file.',
+  zipFileMissing: '“{{fileName}}” is no longer available. Deselect it and try again.',
   zipTooLarge:
     'One ZIP holds up to 4 GB and 65,000 files. Select fewer, such as one year at a time.',
 };

@@ -21,7 +21,11 @@ export const messages = {
       title: 'Nothing sold, nothing to tax',
       message: 'When you record a sale, it appears here with its calculation.',
     },
-    proof: { document: 'Document attached', none: 'No proof of cost' },
+    proof: {
+      numbered: 'Document {{number}}',
+      document: 'Document attached',
+      none: 'No proof of cost',
+    },
     withoutProof: {
       title_one: '1 sale has no proof of cost',
       title_other: '{{count}} sales have no proof of cost',

@@ -25,7 +25,7 @@ export const messages = {
       existing: 'Oppure usa un file che hai già',
       privacy: 'Le foto vengono salvate senza il luogo in cui sono state scattate.',
       preparing: 'Preparazione del file…',
-      openSettings: 'Apri impostazioni',
+      openSettings: 'Apri le impostazioni',
     },
     uploadStatus: { queued: 'Da caricare', uploading: 'Caricamento…', rejected: 'Non caricato' },
     missing: {
@@ -163,6 +163,7 @@ export const errors = {
   attachmentUnreadable: 'Questo telefono non riesce più a leggere il file. Allegalo di nuovo.',
   pdfViewerMissing:
     'Nessuna app su questo telefono apre i PDF. Installa un lettore o condividi il file.',
+  zipFileMissing: '«{{fileName}}» non è più disponibile. Deselezionalo e riprova.',
   zipTooLarge:
     'Uno ZIP contiene fino a 4 GB e 65.000 file. Scegline meno, ad esempio un anno alla volta.',
 };

@@ -21,7 +21,11 @@ export const messages = {
       title: 'Nessuna vendita, nessuna imposta',
       message: 'Quando registri una vendita, la trovi qui con il suo calcolo.',
     },
-    proof: { document: 'Documento allegato', none: 'Costo non documentato' },
+    proof: {
+      numbered: 'Documento {{number}}',
+      document: 'Documento allegato',
+      none: 'Costo non documentato',
+    },
     withoutProof: {
       title_one: '1 vendita senza prova del costo',
       title_other: '{{count}} vendite senza prova del costo',
@@ -92,7 +96,7 @@ export const messages = {
     },
     legalSource:
       'Testo unico delle imposte sui redditi (TUIR), articoli 67 e 68 in vigore a ottobre 2026, rinumerati 76 e 77 dal 2027.',
-    disclaimer: 'È una stima, non una consulenza finanziaria o fiscale.',
+    disclaimer: 'Stima, non consulenza finanziaria o fiscale.',
   },
 };
 

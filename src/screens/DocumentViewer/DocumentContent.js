@@ -11,7 +11,7 @@ import { useDocumentUri } from '../../hooks/useDocumentUri.js';
 import { useErrorText } from '../../hooks/useErrorText.js';
 import { useServices } from '../../hooks/useServices.js';
 import { RADIUS } from '../../theme/tokens.js';
-import { useStyles } from './styles.js';
+import { styles } from './styles.js';
 import { ZoomableImage } from './ZoomableImage.js';
 
 export function DocumentContent({ document, label }) {
@@ -26,7 +26,6 @@ export function DocumentContent({ document, label }) {
 
 function InlineFile({ document, label, FileView }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const getErrorText = useErrorText();
   const { uri, error, retry } = useDocumentUri(document, 'original');
   if (uri) {
@@ -55,7 +54,6 @@ function InlineFile({ document, label, FileView }) {
 
 function ExternalPdf({ document }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { openPdf } = useDocumentActions();
   const opening = useAsyncAction(() => openPdf(document));
   return (

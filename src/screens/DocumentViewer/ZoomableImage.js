@@ -5,12 +5,11 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { IconButton } from '../../components/Button/IconButton.js';
-import { useStyles } from './styles.js';
+import { styles } from './styles.js';
 import { useZoomGesture } from './useZoomGesture.js';
 
 export function ZoomableImage({ uri, label }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const [size, setSize] = useState({ width: 0, height: 0 });
   const { gesture, animatedStyle, isZoomed, toggleZoom } = useZoomGesture(size);
   return (

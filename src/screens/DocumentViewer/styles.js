@@ -1,9 +1,10 @@
-import { createThemedStyles } from '../../theme/theme.js';
+import { StyleSheet } from 'react-native';
+import { DARK_COLORS } from '../../theme/colors.js';
 import { SPACING } from '../../theme/tokens.js';
 
-export const useStyles = createThemedStyles(() => ({
-  viewport: { flex: 1, overflow: 'hidden' },
+export const styles = StyleSheet.create({
+  viewport: { flex: 1, overflow: 'hidden', backgroundColor: DARK_COLORS.background },
   fill: { flex: 1 },
   centered: { flexGrow: 1, justifyContent: 'center', padding: SPACING.gutter },
-  zoomButton: { position: 'absolute', top: SPACING.md, right: SPACING.gutter },
-}));
+  zoomButton: { position: 'absolute', right: SPACING.gutter, bottom: SPACING.sm },
+});

@@ -35,17 +35,19 @@ export function DocumentGrid({ documents, selection, onClearFilters }) {
       contentContainerStyle={{ ...styles.grid, paddingBottom: insets.bottom + SPACING.lg }}
       ListHeaderComponent={documents.length > 0 ? <GridSummary documents={documents} /> : null}
       ListEmptyComponent={
-        <EmptyState
-          icon="file-search-outline"
-          title={t('documents.noMatch.title')}
-          message={t('documents.noMatch.message')}
-        >
-          <Button
-            label={t('documents.noMatch.action')}
-            variant="secondary"
-            onPress={onClearFilters}
-          />
-        </EmptyState>
+        <View style={styles.cell}>
+          <EmptyState
+            icon="file-search-outline"
+            title={t('documents.noMatch.title')}
+            message={t('documents.noMatch.message')}
+          >
+            <Button
+              label={t('documents.noMatch.action')}
+              variant="secondary"
+              onPress={onClearFilters}
+            />
+          </EmptyState>
+        </View>
       }
       renderItem={({ item: document }) => (
         <DocumentTile
@@ -86,7 +88,7 @@ export function DocumentGridSkeleton() {
       aria-label={t('common.loading')}
       gap={null}
       canWrap
-      style={styles.grid}
+      style={styles.skeletonGrid}
     >
       {Array.from({ length: SKELETON_TILE_COUNT }, (_, index) => (
         <View key={index} style={[styles.cell, styles.skeletonCell]}>

@@ -5,6 +5,7 @@ import { Button } from '../../components/Button/Button.js';
 import { PdfArt } from '../../components/DocumentThumbnail/PdfArt.js';
 import { EmptyState } from '../../components/EmptyState/EmptyState.js';
 import { Screen } from '../../components/Screen/Screen.js';
+import { SyncNotice } from '../../components/SyncNotice/SyncNotice.js';
 import { useBackHandler } from '../../hooks/useBackHandler.js';
 import { useDocuments } from '../../hooks/useDocuments.js';
 import { useIsPortfolioLoaded } from '../../hooks/usePortfolio.js';
@@ -23,7 +24,8 @@ export function DocumentsScreen({ route }) {
   const documents = useDocuments();
   if (!isLoaded) {
     return (
-      <Screen title={t('documents.title')} isScrollable={false}>
+      <Screen title={t('documents.title')}>
+        <SyncNotice />
         <DocumentGridSkeleton />
       </Screen>
     );

@@ -7,6 +7,7 @@ import { PdfArt } from '../../components/DocumentThumbnail/PdfArt.js';
 import { EmptyState } from '../../components/EmptyState/EmptyState.js';
 import { QuoteBanner } from '../../components/QuoteStatus/QuoteBanner.js';
 import { Screen } from '../../components/Screen/Screen.js';
+import { SyncNotice } from '../../components/SyncNotice/SyncNotice.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useActiveItems, useIsPortfolioLoaded } from '../../hooks/usePortfolio.js';
 import { useReport } from '../../hooks/useReport.js';
@@ -48,7 +49,7 @@ export function ReportScreen({ route }) {
         />
       }
     >
-      <QuoteBanner />
+      {isLoaded ? <QuoteBanner /> : <SyncNotice />}
       <ReportPreview report={report} showsCosts={options.showsCosts} />
       {soldCount > 0 && (
         <Banner tone="neutral" message={t('report.soldItems', { count: soldCount })} />

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { TAX_RATE_PCT } from '../../../core/tax/taxSummary.js';
 import { AppText } from '../../components/AppText/AppText.js';
-import { Banner } from '../../components/Banner/Banner.js';
 import { ListCard } from '../../components/Card/ListCard.js';
 import { DisplayAmount } from '../../components/DisplayAmount/DisplayAmount.js';
 import { HeroCard } from '../../components/Hero/HeroCard.js';
@@ -9,12 +8,13 @@ import { Column } from '../../components/Layout/Layout.js';
 import { ValueRow } from '../../components/ListRow/ValueRow.js';
 import { useEuroFormatter } from '../../hooks/useTaxSummary.js';
 import { getGainColor } from '../../theme/tones.js';
+import { ProofNotice } from './ProofNotice.js';
 import { styles } from './styles.js';
 
 export function TaxOverview({ summary, onAddDocument }) {
   const { t } = useTranslation();
   const formatEuros = useEuroFormatter();
-  const count = summary.saleCountWithoutProof;
+  const rowWithoutProof = summary.saleRows.findLast((row) => !row.hasProofOfCost);
   return (
     <Column gap="md" style={styles.overview}>
       <EstimateCard summary={summary} />
@@ -29,17 +29,8 @@ export function TaxOverview({ summary, onAddDocument }) {
           isTotal
         />
       </ListCard>
-      {count > 0 && (
-        <Banner
-          icon="file-alert-outline"
-          title={t('tax.withoutProof.title', { count })}
-          message={t('tax.withoutProof.message', {
-            count,
-            amount: formatEuros(summary.taxWithoutProofCents),
-          })}
-          actionLabel={t('tax.withoutProof.action')}
-          onAction={() => onAddDocument(summary.saleRows.findLast((row) => !row.hasProofOfCost))}
-        />
+      {rowWithoutProof && (
+        <ProofNotice summary={summary} onPress={() => onAddDocument(rowWithoutProof)} />
       )}
     </Column>
   );

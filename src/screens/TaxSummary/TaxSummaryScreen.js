@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Chip, ChipRow } from '../../components/Chip/Chip.js';
 import { Screen } from '../../components/Screen/Screen.js';
 import { SkeletonList } from '../../components/Skeleton/Skeleton.js';
+import { SyncNotice } from '../../components/SyncNotice/SyncNotice.js';
 import { useIsPortfolioLoaded } from '../../hooks/usePortfolio.js';
 import { useTaxSummary, useTaxYears } from '../../hooks/useTaxSummary.js';
 import { styles } from './styles.js';
@@ -21,6 +22,7 @@ export function TaxSummaryScreen() {
   if (!isLoaded) {
     return (
       <Screen title={t('tax.title')}>
+        <SyncNotice />
         <EstimateCard summary={null} />
         <SkeletonList />
       </Screen>

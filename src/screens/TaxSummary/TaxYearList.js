@@ -47,7 +47,7 @@ export function TaxYearList({ summary }) {
             />
           </ListCard>
         }
-        ListFooterComponent={TaxAssumptions}
+        ListFooterComponent={<TaxAssumptions />}
         renderItem={({ item: row, index }) => (
           <ListCardSegment isFirst={index === 0} isLast={index === rows.length - 1}>
             <TaxSaleRow row={row} onPress={() => openCalculation(row)} />

@@ -1,10 +1,18 @@
 import { StyleSheet } from 'react-native';
-import { SPACING } from '../../theme/tokens.js';
+import { RADIUS, SPACING } from '../../theme/tokens.js';
 
 export const styles = StyleSheet.create({
   years: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.sm },
   list: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.xl },
   overview: { paddingBottom: SPACING.md },
+  notice: {
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    padding: SPACING.md,
+    borderRadius: RADIUS.button,
+  },
+  noticeText: { flex: 1 },
+  link: { textDecorationLine: 'underline' },
   gain: { maxWidth: '42%' },
   assumptions: { paddingTop: SPACING.md },
 });

@@ -1,4 +1,5 @@
 import { getAttachmentField } from '../../../core/attachments/attachment.js';
+import { selectAttachmentsById } from '../../store/attachmentsSlice.js';
 import { selectUserId } from '../../store/sessionSlice.js';
 import { updateItem } from '../portfolio/portfolioActions.js';
 import {
@@ -22,7 +23,7 @@ export async function loadAttachmentFile(services, target, { shouldCache = true 
   }
   const bytes = await services.backend.files.downloadFile(target);
   if (shouldCache) {
-    await cacheAttachmentFile(services, { userId, ...target }, bytes);
+    cacheAttachmentFile(services, { userId, ...target }, bytes);
   }
   return bytes;
 }
@@ -42,10 +43,11 @@ export function setItemAttachment(services, item, { kind, attachmentId }) {
 
 /** Deletes the file and clears its items' references. An uploaded file needs the network. */
 export async function deleteDocument(services, document) {
+  if (selectAttachmentsById(services.store.getState())[document.id]) {
+    await services.backend.files.deleteAttachment(document.id);
+  }
   if (document.uploadStatus) {
     await deletePendingUpload(services, document);
-  } else {
-    await services.backend.files.deleteAttachment(document.id);
   }
   for (const item of document.items) {
     await setItemAttachment(services, item, { kind: document.kind, attachmentId: null });

@@ -48,24 +48,39 @@ export async function shareDocumentZip(services, documents, { onProgress, signal
   await deleteExportedFiles(services);
   const zipName = i18n.t('documents.zip.fileName', { date: selectToday(store.getState()) });
   const uri = getExportUri(services, zipName);
-  const fileNames = buildFileNames(documents, i18n.t);
-  let isComplete = false;
   try {
-    const writer = await createZipWriter(fileSystem, uri);
-    for (const [index, document] of documents.entries()) {
-      const bytes = await loadOriginal(services, document, { shouldCache: false });
-      await writer.addFile(fileNames[index], bytes);
-      if (signal.aborted) {
-        return;
-      }
-      onProgress(index + 1);
-    }
-    await writer.finishArchive();
-    isComplete = true;
-  } finally {
-    if (!isComplete) {
-      await fileSystem.deleteFile(uri);
-    }
+    await writeZip(services, documents, { uri, onProgress, signal });
+  } catch (error) {
+    await fileSystem.deleteFile(uri);
+    throw error instanceof AppError
+      ? error
+      : new AppError('storageFailed', `writing the ZIP failed: ${error.message}`);
   }
-  await sharing.shareFile({ uri, mimeType: 'application/zip' });
+  if (signal.aborted) {
+    await fileSystem.deleteFile(uri);
+  } else {
+    await sharing.shareFile({ uri, mimeType: 'application/zip' });
+  }
+}
+
+async function writeZip(services, documents, { uri, onProgress, signal }) {
+  const writer = await createZipWriter(services.fileSystem, uri);
+  for (const [index, fileName] of buildFileNames(documents, services.i18n.t).entries()) {
+    await writer.addFile(fileName, await loadZipEntry(services, documents[index], fileName));
+    if (signal.aborted) {
+      return;
+    }
+    onProgress(index + 1);
+  }
+  await writer.finishArchive();
+}
+
+async function loadZipEntry(services, document, fileName) {
+  try {
+    return await loadOriginal(services, document, { shouldCache: false });
+  } catch (error) {
+    throw error.code === 'notFound'
+      ? new AppError('zipFileMissing', error.message, { fileName })
+      : error;
+  }
 }

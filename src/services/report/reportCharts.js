@@ -3,7 +3,7 @@ import { LIGHT_COLORS } from '../../theme/colors.js';
 import { markup } from '../printing/markup.js';
 import { HEADING_HEIGHT } from '../printing/pageMetrics.js';
 
-const TREND = { width: 400, height: 160, top: 14, bottom: 142 };
+const TREND = { width: 380, height: 160, top: 14, bottom: 142 };
 const LEGEND_HEIGHT = 20;
 const MAX_POINT_COUNT = 400;
 const GRID_INTERVAL_COUNT = 4;

@@ -156,6 +156,22 @@ test('no cache may keep a download', async () => {
   expect(response.headers.get('cache-control')).toBe('no-store');
 });
 
+test('answers the CORS preflight of an upload without a token', async () => {
+  const response = await fetch(backend.getFunctionUrl('transferAttachment'), {
+    method: 'OPTIONS',
+    headers: {
+      origin: 'https://preview.example',
+      'access-control-request-method': 'PUT',
+      'access-control-request-headers': 'authorization,x-attachment-fields',
+    },
+  });
+
+  expect(Object.fromEntries(response.headers)).toMatchObject({
+    'access-control-allow-methods': expect.stringContaining('PUT'),
+    'access-control-allow-headers': 'authorization,x-attachment-fields',
+  });
+});
+
 describe('with a thumbnail', () => {
   beforeEach(async () => {
     await uploadFile(JPEG_FILE);
