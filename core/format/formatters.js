@@ -2,6 +2,7 @@ import { getUtcMidnightMs } from '../dates/calendarDate.js';
 
 export const HIDDEN_AMOUNT = '••••••';
 
+const HIDDEN_QUANTITY = '••';
 const NO_BREAK_SPACE = '\u00a0';
 const MINUS_SIGN = '\u2212';
 const CURRENCY_SYMBOLS = { EUR: '€', USD: '$', ITL: 'L.' };
@@ -86,6 +87,10 @@ export function createFormatters({ language, currency = 'EUR', eurUsd, areAmount
     return parts.filter(Boolean).join(' · ');
   }
 
+  function formatGrams(grams, fractionDigits = 2) {
+    return `${formatNumber(grams, fractionDigits)}${NO_BREAK_SPACE}g`;
+  }
+
   function formatFileSize(sizeBytes) {
     return sizeBytes < 1_000_000
       ? `${formatNumber(Math.ceil(sizeBytes / 1000))}${NO_BREAK_SPACE}KB`
@@ -113,10 +118,13 @@ export function createFormatters({ language, currency = 'EUR', eurUsd, areAmount
     formatFileSize,
     formatInstant,
     formatDate: (date, style = 'medium') => formatInstant(getUtcMidnightMs(date), style, 'UTC'),
-    formatGrams: (grams, fractionDigits = 2) =>
-      `${formatNumber(grams, fractionDigits)}${NO_BREAK_SPACE}g`,
-    formatPricePerGram: (eurPerGram) =>
-      `${formatPrice(eurPerGram * displayUnitsPerEur, displayCurrency)}/g`,
+    formatGrams,
+    // A total weight or a quantity reveals the value, so both are hidden along with the amounts.
+    formatHeldGrams: (grams, fractionDigits) =>
+      areAmountsHidden ? HIDDEN_AMOUNT : formatGrams(grams, fractionDigits),
+    formatQuantity: (quantity) => (areAmountsHidden ? HIDDEN_QUANTITY : formatNumber(quantity)),
+    formatPricePerGram: (eurPerGram, options) =>
+      `${formatPrice(eurPerGram * displayUnitsPerEur, displayCurrency, options)}/g`,
   };
 }
 

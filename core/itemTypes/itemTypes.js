@@ -27,6 +27,12 @@ export function getTypeGroup(typeId) {
   return PRESETS_BY_ID.get(typeId)?.group ?? 'custom';
 }
 
+/** Returns 'coin', 'bar' or 'custom'. */
+export function getTypeKind(typeId) {
+  const group = getTypeGroup(typeId);
+  return group === 'bar' || group === 'custom' ? group : 'coin';
+}
+
 /** Returns the fields that an item copies from its preset. */
 export function getPresetFields(preset, language) {
   return {

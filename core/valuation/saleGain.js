@@ -7,3 +7,10 @@ export function calculateSaleGain(sale, item) {
   const costCents = roundToCents(calculateUnitCostEur(item) * sale.quantity);
   return { proceedsCents, costCents, gainCents: proceedsCents - costCents };
 }
+
+export function calculateRealizedGainCents(sales, itemsById) {
+  return sales.reduce(
+    (sum, sale) => sum + calculateSaleGain(sale, itemsById[sale.itemId]).gainCents,
+    0,
+  );
+}

@@ -1,0 +1,14 @@
+import { buildHoldingsTimeline } from '../../core/charts/valueSeries.js';
+import { calculateRealizedGainCents } from '../../core/valuation/saleGain.js';
+import { createSelector } from './createSelector.js';
+import { selectItems, selectItemsById, selectSales } from './portfolioSelectors.js';
+
+export const selectHoldingsTimeline = createSelector([selectItems, selectSales], (items, sales) =>
+  buildHoldingsTimeline({ items, sales }),
+);
+
+/** The gain of all sales, or null when there is none. */
+export const selectRealizedGainCents = createSelector(
+  [selectSales, selectItemsById],
+  (sales, itemsById) => (sales.length > 0 ? calculateRealizedGainCents(sales, itemsById) : null),
+);
