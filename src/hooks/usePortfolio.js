@@ -1,4 +1,6 @@
+import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
+import { compareAscending } from '../../core/sorting/compare.js';
 import {
   selectActiveItems,
   selectItem,
@@ -31,4 +33,16 @@ export function useSales() {
 /** Returns the result of calculatePortfolioValue, or null until items and a price are loaded. */
 export function usePortfolioValue() {
   return useSelector(selectPortfolioValue);
+}
+
+/** Returns the item's sales, newest first. */
+export function useItemSales(itemId) {
+  const sales = useSales();
+  return useMemo(
+    () =>
+      sales
+        .filter((sale) => sale.itemId === itemId)
+        .sort((left, right) => compareAscending(right.date, left.date)),
+    [sales, itemId],
+  );
 }

@@ -1,8 +1,10 @@
 import { useCallback } from 'react';
 import { useColorScheme } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import { changeLanguage } from '../services/device/preferences.js';
 import { preferencesChanged, selectPreferences } from '../store/preferencesSlice.js';
 import { THEMES } from '../theme/theme.js';
+import { useServiceAction } from './useServices.js';
 
 /** Returns `[value, setValue]` for a preference of this device. */
 export function usePreference(name) {
@@ -13,6 +15,11 @@ export function usePreference(name) {
     [dispatch, name],
   );
   return [value, setValue];
+}
+
+export function useLanguagePreference() {
+  const [language] = usePreference('language');
+  return [language, useServiceAction(changeLanguage)];
 }
 
 /** Returns the light or dark theme, whatever surface the component is on. */

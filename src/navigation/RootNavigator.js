@@ -31,11 +31,11 @@ const SIGNED_IN_ROUTES = {
 };
 
 export function RootNavigator() {
-  const { status } = useSession();
+  const { status, endReason } = useSession();
   const { colors, isDark } = useTheme();
   const [isReady, setIsReady] = useState(false);
   usePendingLink(isReady);
-  const routes = status === 'signedIn' ? SIGNED_IN_ROUTES : getSignInRoutes(status);
+  const routes = status === 'signedIn' ? SIGNED_IN_ROUTES : getSignInRoutes(status, endReason);
 
   return (
     <NavigationContainer

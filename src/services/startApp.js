@@ -7,7 +7,7 @@ import { startBillingTasks } from './billing/billingTasks.js';
 import { startDeviceMonitor } from './device/deviceMonitor.js';
 import { loadPreferences, startPreferencePersistence } from './device/preferences.js';
 import { startLockMonitor } from './lock/lockMonitor.js';
-import { startPushTasks } from './notifications/pushTasks.js';
+import { startPushTasks, startPushTokenRevocation } from './notifications/pushTasks.js';
 import { loadCachedPrices, startPriceRefresh } from './prices/priceRefresh.js';
 import { restoreSession } from './session/session.js';
 import { deleteExportedFiles } from './storage/shareFile.js';
@@ -19,6 +19,7 @@ const APP_TASKS = [
   startPreferencePersistence,
   startLanguageSync,
   startLockMonitor,
+  startPushTokenRevocation,
   startWidgetPublisher,
 ];
 

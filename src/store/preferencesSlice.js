@@ -11,6 +11,8 @@ const preferencesSlice = createSlice({
     itemSortKey: 'value',
     widgetValueKind: 'market',
     areWidgetAmountsHidden: false,
+    dismissedPlanEndAt: null,
+    invoiceConsentUserId: null,
   },
   reducers: {
     preferencesChanged: (state, { payload }) => ({ ...state, ...payload }),

@@ -73,6 +73,7 @@ export const HERO_COLORS = {
   surface: 'rgba(255, 255, 255, 0.1)',
   surfaceTint: 'rgba(255, 255, 255, 0.13)',
   border: 'rgba(255, 255, 255, 0.16)',
+  outline: '#BCCBE2',
   text: '#FFFFFF',
   textMuted: '#BCCBE2',
   gainBackground: 'rgba(110, 231, 183, 0.15)',

@@ -11,5 +11,13 @@ jest.mock(
 );
 jest.mock('@gorhom/bottom-sheet', () => require('./bottomSheetMock.js'));
 
+jest.mock('@shopify/flash-list', () => require('./flashListMock.js'));
+
 Object.assign(globalThis, globalThis.nodeNetworkGlobals, { unmountApp: cleanupAsync });
 configure({ asyncUtilTimeout: 20_000 });
+
+// These tests render the whole app, whose sync and storage tasks finish on their own schedule.
+// React's `act` warnings apply only where a test drives every update.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});

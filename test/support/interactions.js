@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-/** Presses the last match, which is the one in front when a sheet repeats a screen's button. */
-export async function pressByRole(role, name) {
+/** By default presses the last match, which is in front when a sheet repeats a screen's button. */
+export async function pressByRole(role, name, { index = -1 } = {}) {
   const elements = await screen.findAllByRole(role, { name });
   await act(async () => {
-    fireEvent.press(elements.at(-1));
+    fireEvent.press(elements.at(index));
   });
 }
 

@@ -27,7 +27,8 @@ export function Button({
   const styles = useStyles();
   const theme = useTheme();
   const labelTheme = variant === 'gold' ? THEMES.dark : theme;
-  const labelColor = LABEL_COLORS[variant];
+  const labelColor =
+    variant === 'secondary' && theme === THEMES.hero ? 'text' : LABEL_COLORS[variant];
   return (
     <Touchable
       aria-label={label}

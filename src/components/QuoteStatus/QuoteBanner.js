@@ -8,10 +8,10 @@ const ICONS_BY_STATUS = {
   unavailable: 'cloud-alert-outline',
 };
 
-/** Explains an offline, stale or unavailable gold price. It renders nothing otherwise. */
-export function QuoteBanner() {
+/** Explains an offline, stale or unavailable price. It renders nothing otherwise. */
+export function QuoteBanner({ metal = 'gold' }) {
   const { t } = useTranslation();
-  const { status, timeText } = useQuoteStatus('gold');
+  const { status, timeText } = useQuoteStatus(metal);
   const refreshPrices = useRefreshPrices();
   if (!ICONS_BY_STATUS[status]) {
     return null;

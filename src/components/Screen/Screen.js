@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { THEMES, useTheme } from '../../theme/theme.js';
 import { SPACING } from '../../theme/tokens.js';
+import { ScreenFooter } from './ScreenFooter.js';
 import { ScreenHeader } from './ScreenHeader.js';
 import { ScreenStatusBar } from './ScreenStatusBar.js';
 import { useStyles } from './styles.js';
@@ -24,7 +24,6 @@ export function Screen({
 }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isOnHero = useTheme() === THEMES.hero;
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
@@ -49,16 +48,9 @@ export function Screen({
       )}
       {footer && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <View
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[
-              styles.footer,
-              !isOnHero && styles.footerSurface,
-              { paddingBottom: insets.bottom + SPACING.md },
-            ]}
-          >
+          <ScreenFooter onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
             {footer}
-          </View>
+          </ScreenFooter>
         </KeyboardStickyView>
       )}
     </View>

@@ -4,6 +4,7 @@ export const messages = {
     addGold: 'Add gold',
     back: 'Back',
     cancel: 'Cancel',
+    checkFields: 'Check the fields marked in red.',
     choose: 'Choose',
     clearSearch: 'Clear search',
     close: 'Close',
@@ -72,7 +73,7 @@ export const messages = {
     quoteBanner: {
       offline: 'Offline · prices as of {{time}}',
       stale: 'Prices are not updating. The last quote is from {{time}}.',
-      unavailable: 'There is no gold price yet. Values appear as soon as one arrives.',
+      unavailable: 'There is no price yet. Values appear as soon as one arrives.',
     },
   },
 };

@@ -4,6 +4,7 @@ export const messages = {
     addGold: 'Aggiungi oro',
     back: 'Indietro',
     cancel: 'Annulla',
+    checkFields: 'Controlla i campi segnati in rosso.',
     choose: 'Scegli',
     clearSearch: 'Cancella la ricerca',
     close: 'Chiudi',
@@ -72,7 +73,7 @@ export const messages = {
     quoteBanner: {
       offline: 'Sei offline · ultimi prezzi: {{time}}',
       stale: 'I prezzi non si aggiornano. Ultima quotazione: {{time}}.',
-      unavailable: 'Manca ancora il prezzo dell’oro. I valori compaiono appena arriva.',
+      unavailable: 'Manca ancora il prezzo. I valori compaiono appena arriva.',
     },
   },
 };

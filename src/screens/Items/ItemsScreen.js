@@ -1,3 +1,37 @@
-export function ItemsScreen() {
-  return null;
+import { useTranslation } from 'react-i18next';
+import { TabScreen } from '../../components/Screen/TabScreen.js';
+import { useBackHandler } from '../../hooks/useBackHandler.js';
+import { useSelection } from '../../hooks/useSelection.js';
+import { ItemFilters } from './ItemFilters.js';
+import { ItemList } from './ItemList.js';
+import { ItemsPlaceholder } from './ItemsPlaceholder.js';
+import { ListActions } from './ListActions.js';
+import { SelectionActions, SelectionHeader } from './SelectionControls.js';
+import { useItemList } from './useItemList.js';
+
+export function ItemsScreen({ isActive }) {
+  const { t } = useTranslation();
+  const { items, hasAnyItem, filters, updateFilters } = useItemList();
+  const selection = useSelection(items);
+  useBackHandler(isActive && selection.isSelecting, selection.endSelection);
+
+  return (
+    <TabScreen
+      title={t('common.tabs.items')}
+      isScrollable={false}
+      actions={
+        hasAnyItem && <ListActions items={items} onStartSelection={selection.startSelection} />
+      }
+      header={selection.isSelecting ? <SelectionHeader selection={selection} /> : undefined}
+    >
+      {hasAnyItem && <ItemFilters filters={filters} onChange={updateFilters} />}
+      <ItemList
+        items={items}
+        filters={filters}
+        selection={selection}
+        emptyState={<ItemsPlaceholder hasAnyItem={hasAnyItem} onChangeFilters={updateFilters} />}
+      />
+      {selection.isSelecting && <SelectionActions selection={selection} />}
+    </TabScreen>
+  );
 }

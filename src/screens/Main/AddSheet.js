@@ -1,13 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { RouteRow } from '../../components/RouteRow/RouteRow.js';
+import { ADD_ACTIONS, AddActionRow } from '../../components/AddActions/AddActionRow.js';
 import { Sheet } from '../../components/Sheet/Sheet.js';
-
-const ADD_ACTIONS = {
-  addItem: { routeName: 'ItemEditor', icon: 'plus' },
-  scanInvoice: { routeName: 'InvoiceScan', icon: 'line-scan' },
-  importSpreadsheet: { routeName: 'SpreadsheetImport', icon: 'file-table-outline' },
-};
 
 export function AddSheet({ isOpen, onClose }) {
   const { t } = useTranslation();
@@ -19,17 +13,5 @@ export function AddSheet({ isOpen, onClose }) {
         ))}
       </View>
     </Sheet>
-  );
-}
-
-export function AddActionRow({ action, onBeforeOpen }) {
-  const { t } = useTranslation();
-  return (
-    <RouteRow
-      title={t(`common.addActions.${action}.title`)}
-      subtitle={t(`common.addActions.${action}.subtitle`)}
-      onBeforeOpen={onBeforeOpen}
-      {...ADD_ACTIONS[action]}
-    />
   );
 }

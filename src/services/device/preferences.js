@@ -1,5 +1,10 @@
 import { observeStore } from '../../store/observeStore.js';
-import { preferencesChanged, selectPreferences } from '../../store/preferencesSlice.js';
+import {
+  preferencesChanged,
+  selectLanguage,
+  selectPreferences,
+} from '../../store/preferencesSlice.js';
+import { updateSettings } from '../portfolio/portfolioActions.js';
 
 export const PREFERENCES_KEY = 'preferences';
 
@@ -14,4 +19,10 @@ export function startPreferencePersistence({ store, keyValueStorage, reportError
   return observeStore(store, selectPreferences, (preferences) => {
     keyValueStorage.setItem(PREFERENCES_KEY, JSON.stringify(preferences)).catch(reportError);
   });
+}
+
+/** Also stores the resulting language on the account, for notifications and e-mail. */
+export async function changeLanguage(services, language) {
+  services.store.dispatch(preferencesChanged({ language }));
+  await updateSettings(services, { language: selectLanguage(services.store.getState()) });
 }

@@ -1,5 +1,6 @@
 import { httpsCallableFromURL } from 'firebase/functions';
 import { createAuthGateway } from './authGateway.js';
+import { createFileGateway } from './fileGateway.js';
 import { rethrowAsAppError } from './firebaseErrors.js';
 import { createPriceGateway } from './priceGateway.js';
 import { createRecordGateway } from './recordGateway.js';
@@ -25,8 +26,9 @@ export function createFirebaseBackend(client) {
   const auth = createAuthGateway(client);
   return {
     auth,
+    files: createFileGateway({ auth, getFunctionUrl }),
     prices: createPriceGateway(client),
-    records: createRecordGateway(client),
+    records: createRecordGateway(client, callFunction),
     getFunctionUrl,
     callFunction,
   };

@@ -38,8 +38,15 @@ export async function deleteItems({ mutationQueue }, items) {
   return countDeletions(items);
 }
 
-export async function recordSale({ mutationQueue, createId }, itemId, fields) {
-  await mutationQueue.enqueueMutation('createSale', { saleId: createId(), itemId, fields });
+export async function recordSale(services, itemId, fields, saleId = services.createId()) {
+  await services.mutationQueue.enqueueMutation('createSale', { saleId, itemId, fields });
+}
+
+/** Records the sales of one payment. Their ids derive from `paymentId`, so a retry repeats none. */
+export async function recordSales(services, paymentId, sales) {
+  for (const [index, fields] of sales.entries()) {
+    await recordSale(services, fields.itemId, fields, `${paymentId}-${index}`);
+  }
 }
 
 export async function deleteSale({ mutationQueue }, sale) {

@@ -1,5 +1,6 @@
 import { AppError } from '../../../core/errors/appError.js';
 import { createFakeAuthGateway } from './fakeAuthGateway.js';
+import { createFakeFileGateway } from './fakeFileGateway.js';
 import { createFakeRecordGateway } from './fakeRecordGateway.js';
 
 /**
@@ -55,5 +56,6 @@ export function createFakeBackend(platform, { records, latestPrices, historyBuck
       return typeof response === 'function' ? response(data, backend) : playResponse(response);
     },
   };
+  backend.files = createFakeFileGateway(backend.records, { requireOnline, scenario });
   return backend;
 }

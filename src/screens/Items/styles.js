@@ -1,0 +1,25 @@
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../theme/tokens.js';
+
+export const styles = StyleSheet.create({
+  flexible: { flex: 1 },
+  filters: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.xs },
+  list: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.xxl },
+  listHeader: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+  listFooter: { paddingTop: SPACING.md },
+  totals: { paddingHorizontal: SPACING.lg },
+  row: {
+    minHeight: 68,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.md,
+  },
+  rowLeading: { width: 44 },
+  rowDetails: { rowGap: 0 },
+  selectionActions: {
+    paddingHorizontal: SPACING.gutter,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.xl,
+  },
+});

@@ -1,0 +1,92 @@
+import { useTranslation } from 'react-i18next';
+import { TYPE_GROUPS } from '../../../core/itemTypes/itemTypes.js';
+import {
+  createSpreadFormValues,
+  parseSpreadFormValues,
+  validateSpreadFormValues,
+} from '../../../core/settings/spreadForm.js';
+import { AppText } from '../../components/AppText/AppText.js';
+import { Card } from '../../components/Card/Card.js';
+import { DecimalField } from '../../components/Field/DecimalField.js';
+import { FormFooter } from '../../components/FormFooter/FormFooter.js';
+import { ItemArt } from '../../components/ItemArt/ItemArt.js';
+import { Column, Row } from '../../components/Layout/Layout.js';
+import { Screen } from '../../components/Screen/Screen.js';
+import { SectionTitle } from '../../components/SectionTitle/SectionTitle.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { useSettings } from '../../hooks/useSettings.js';
+import { useToast } from '../../hooks/useToast.js';
+import { useValidatedForm } from '../../hooks/useValidatedForm.js';
+
+export function SpreadsScreen() {
+  const { t } = useTranslation();
+  const { decimalSeparator } = useFormatters();
+  const { settings, updateSettings } = useSettings();
+  const { showToast } = useToast();
+  const form = useValidatedForm({
+    initialValues: createSpreadFormValues(settings, decimalSeparator),
+    validate: validateSpreadFormValues,
+    async onSubmit(values) {
+      await updateSettings(parseSpreadFormValues(values));
+      showToast(t('spreads.saved'));
+    },
+  });
+
+  return (
+    <Screen
+      title={t('settings.spreads')}
+      footer={<FormFooter form={form} submitLabel={t('common.save')} />}
+    >
+      <AppText color="textMuted">{t('spreads.explanation')}</AppText>
+      <SectionTitle>{t('spreads.defaultSection')}</SectionTitle>
+      <Card>
+        <SpreadFields
+          getFieldProps={(side) => ({
+            ...form.getInputProps(`${side}.default`),
+            hint: t(`spreads.${side}Hint`),
+          })}
+        />
+      </Card>
+      <SectionTitle>{t('spreads.groupSection')}</SectionTitle>
+      <AppText variant="caption" color="textMuted">
+        {t('spreads.groupHint')}
+      </AppText>
+      {TYPE_GROUPS.map((group) => (
+        <GroupCard key={group} group={group} form={form} />
+      ))}
+    </Screen>
+  );
+}
+
+function GroupCard({ group, form }) {
+  const { t } = useTranslation();
+  const groupName = t(`common.typeGroups.${group}`);
+  return (
+    <Card>
+      <Row gap="md">
+        <ItemArt group={group} size={32} />
+        <AppText variant="row">{groupName}</AppText>
+      </Row>
+      <SpreadFields
+        getFieldProps={(side) => ({
+          ...form.getInputProps(`${side}.${group}`),
+          'aria-label': `${groupName}: ${t(`spreads.${side}`)}`,
+          placeholder: form.values[side].default,
+        })}
+      />
+    </Card>
+  );
+}
+
+function SpreadFields({ getFieldProps }) {
+  const { t } = useTranslation();
+  return (
+    <Row gap="md" align="flex-start">
+      {['sell', 'buy'].map((side) => (
+        <Column key={side} isFlexible>
+          <DecimalField label={t(`spreads.${side}`)} unit="%" {...getFieldProps(side)} />
+        </Column>
+      ))}
+    </Row>
+  );
+}
