@@ -31,6 +31,11 @@ export default defineConfig([
     languageOptions: { globals: globals.node },
   },
   { files: ['test/**'], languageOptions: { globals: globals.jest } },
+  // Only .ci/run installs this directory's packages.
+  {
+    files: ['.ci/native/**'],
+    rules: { 'import/no-unresolved': ['error', { ignore: ['^tree-sitter'] }] },
+  },
   restrictImports(['index.js', 'modules/**', 'scripts/**'], []),
   restrictImports(['src/**'], ['functions', 'platform']),
   restrictImports(['src/platform/**'], ['functions']),

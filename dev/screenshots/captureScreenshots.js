@@ -37,6 +37,7 @@ async function loadEntries(namePrefixes) {
 async function captureEntry(page, variantName, { name, scenario, interact, height }) {
   const { language, colorScheme, ...viewport } = VARIANTS[variantName];
   await page.setViewportSize({ width: viewport.width, height: height ?? viewport.height });
+  await page.mouse.up();
   await page.emulateMedia({ colorScheme });
   await page.evaluate(
     (json) => window.loadScenario(JSON.parse(json)),
@@ -52,6 +53,14 @@ async function captureEntry(page, variantName, { name, scenario, interact, heigh
   }
 }
 
+async function waitForScenarioHost(page, errorMessages) {
+  await page
+    .waitForFunction(() => window.loadScenario)
+    .catch(() => {
+      throw new Error(`The preview did not start:\n${errorMessages.join('\n')}`);
+    });
+}
+
 await runScript(async () => {
   const { values, positionals } = parseArgs({
     options: { variants: { type: 'string', default: 'light' } },
@@ -63,11 +72,7 @@ await runScript(async () => {
   }
   const browser = await launchChromium();
   const { page, errorMessages } = await openPhonePage(browser, '/?scenarios');
-  await page
-    .waitForFunction(() => window.loadScenario)
-    .catch(() => {
-      throw new Error(`The preview did not start:\n${errorMessages.join('\n')}`);
-    });
+  await waitForScenarioHost(page, errorMessages);
 
   let failureCount = 0;
   for (const variantName of values.variants.split(',')) {
@@ -82,6 +87,11 @@ await runScript(async () => {
           '\n  ',
         ),
       );
+      // An uncaught error unmounts the host.
+      if (failures.length > 0) {
+        await page.reload();
+        await waitForScenarioHost(page, errorMessages);
+      }
     }
   }
   await browser.close();

@@ -71,7 +71,7 @@ await runScript(async () => {
       functionsDirectory: path.join(DEV_DIRECTORY, 'functions'),
       keepsData: true,
       // The emulator prefixes a function's own output, such as a printed e-mail, with ">".
-      onOutputLine: createLinePrinter(/^\S*>(?!.*"severity":"DEBUG")/),
+      onOutputLine: createLinePrinter(/^\S*>(?!.*"severity":"DEBUG")|To reset the password/),
     }),
     startExpo('phone', { isLan, onOutputLine: printExpoLine }),
     startExpo('preview', { onOutputLine: printExpoLine }),

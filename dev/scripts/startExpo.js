@@ -17,7 +17,8 @@ export function startExpo(entryName, { isLan = false, onOutputLine } = {}) {
   ];
   return startProcess(process.execPath, commandArguments, {
     workingDirectory: path.join(DEV_DIRECTORY, entryName),
-    environment: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    // Metro's lazy bundle URLs cannot name a file above the entry's directory.
+    environment: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_METRO_LAZY: '1' },
     readyPattern: /Waiting on http/,
     onOutputLine,
   });

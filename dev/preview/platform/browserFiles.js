@@ -31,7 +31,12 @@ export function createBrowserFileTransfer(fileSystem) {
   }
 
   async function shareFile({ uri, mimeType }) {
-    const href = URL.createObjectURL(await readBlob(uri, mimeType));
+    const blob = await readBlob(uri, mimeType);
+    // The preview's printer returns no bytes: its print dialog saves the PDF.
+    if (blob.size === 0) {
+      return;
+    }
+    const href = URL.createObjectURL(blob);
     Object.assign(document.createElement('a'), { href, download: uri.split('/').at(-1) }).click();
   }
 
