@@ -71,7 +71,8 @@ export async function startTestServer(adapterOverrides = {}) {
       await Promise.allSettled(runningRequests);
       await firestore.terminate();
       await deleteApp(firestoreApp);
-      await clearFirestore(TEST_PORTS, projectId);
+      // This only frees memory. The emulator returns HTTP 500 if it notifies a closed listen stream.
+      await clearFirestore(TEST_PORTS, projectId).catch(() => {});
     },
   };
 }
