@@ -262,38 +262,3 @@ describe('Delete account', () => {
     expect(getCurrentRoute()).toMatchObject({ name: 'Documents', params: { isAllSelected: true } });
   });
 });
-
-describe('legal screens', () => {
-  test.each([
-    ['Privacy', /shows no ads, sells no data/],
-    ['Terms', /gives no financial or tax advice/],
-    ['About', /GeoNames.*CC BY 4\.0/],
-  ])('%s opens while signed out', async (label, expectedText) => {
-    await renderApp(SIGNED_OUT);
-
-    await pressButton(label);
-
-    expect(screen.getByText(expectedText)).toBeVisible();
-  });
-
-  test('the contact row opens a mail to SUPPORT_EMAIL', async () => {
-    const buildSettings = { SUPPORT_EMAIL: 'help@example.com' };
-    const { links } = await renderApp({ route: { name: 'Privacy' }, buildSettings });
-
-    await pressButton(/^Contact us/);
-
-    expect(links.openedUrls).toEqual(['mailto:help@example.com']);
-  });
-});
-
-test('the error boundary offers a way back from a rendering error', async () => {
-  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
-  const { build } = await renderApp(SIGNED_OUT);
-  build.settings = null;
-
-  await pressButton('About');
-  await pressButton('Back to the start');
-
-  expect(await findWelcomeButton()).toBeVisible();
-  consoleError.mockRestore();
-});

@@ -6,16 +6,20 @@ import { Column } from '../Layout/Layout.js';
 import { LogoRosette } from '../Rosette/LogoRosette.js';
 import { Screen } from '../Screen/Screen.js';
 
-const LOGO_HEIGHT_FRACTION = 0.2;
+// The logo takes the height that the form leaves.
+const FORM_HEIGHT = 660;
+const MIN_LOGO_SIZE = 104;
+const MAX_LOGO_SIZE = 200;
 
 /** The navy Screen of the signed-out forms. The remaining props go to Screen. */
 export function AuthScreen({ heading, message, children, ...screenProps }) {
   const { height } = useWindowDimensions();
+  const logoSize = Math.min(MAX_LOGO_SIZE, Math.max(MIN_LOGO_SIZE, height - FORM_HEIGHT));
   return (
     <Hero style={{ flex: 1 }}>
       <Screen title="Zecchino" {...screenProps}>
         <Column gap="xs" align="center" style={{ paddingBottom: SPACING.sm }}>
-          <LogoRosette size={height * LOGO_HEIGHT_FRACTION} />
+          <LogoRosette size={logoSize} />
           <AppText role="heading" variant="title" align="center">
             {heading}
           </AppText>

@@ -34,7 +34,7 @@ export const messages = {
       submit: 'Send the link',
       sentHeading: 'Check your e-mail',
       sentMessage:
-        'If there is an account for {{email}}, the link is on its way. Look in your spam folder too.',
+        'If there is an account for {{email}}, the link is on its way. It may land in your spam folder.',
       tryAgain: 'Send it again',
     },
     endReasons: {
@@ -194,10 +194,11 @@ export const messages = {
     title: 'Something went wrong',
     message: 'Zecchino couldn’t show this screen. Everything you saved is safe.',
     reset: 'Back to the start',
+    signInAgain: 'Sign out and in again',
   },
   legal: {
     titles: { Privacy: 'Privacy', Terms: 'Terms', About: 'About' },
-    operator: 'Runs Zecchino and is responsible for your data',
+    operator: 'Operator and data controller',
     contact: 'Contact us',
     privacy: {
       summary: {
@@ -271,8 +272,8 @@ export const messages = {
         },
         cityNames: { title: 'Italian municipalities', text: 'ISTAT, 2020. CC BY 3.0 IT.' },
         coordinates: {
-          title: 'Coordinates and other cities',
-          text: 'GeoNames, also for English names. CC BY 4.0.',
+          title: 'City coordinates and names',
+          text: 'GeoNames. CC BY 4.0.',
         },
         dealers: {
           title: 'Dealers',

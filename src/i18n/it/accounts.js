@@ -24,7 +24,7 @@ export const messages = {
     },
     signUp: {
       heading: 'Crea il tuo account',
-      message: 'Gratis fino a 20 oggetti, senza pubblicità.',
+      message: 'Gratis fino a 20 oggetti.',
       submit: 'Crea account',
       agreement: 'Creando un account accetti i Termini.',
     },
@@ -195,10 +195,11 @@ export const messages = {
     message:
       'Zecchino non è riuscito a mostrare questa schermata. Ciò che hai salvato è al sicuro.',
     reset: 'Torna all’inizio',
+    signInAgain: 'Esci e accedi di nuovo',
   },
   legal: {
     titles: { Privacy: 'Privacy', Terms: 'Termini', About: 'Informazioni' },
-    operator: 'Gestisce Zecchino ed è titolare del trattamento dei dati',
+    operator: 'Gestore e titolare del trattamento',
     contact: 'Contattaci',
     privacy: {
       summary: {
@@ -273,8 +274,8 @@ export const messages = {
         },
         cityNames: { title: 'Comuni italiani', text: 'ISTAT, 2020. CC BY 3.0 IT.' },
         coordinates: {
-          title: 'Coordinate e altre città',
-          text: 'GeoNames, anche per i nomi inglesi. CC BY 4.0.',
+          title: 'Coordinate e nomi delle città',
+          text: 'GeoNames. CC BY 4.0.',
         },
         dealers: {
           title: 'Rivenditori',

@@ -1,10 +1,8 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SIGN_IN_SCHEMA } from '../../../core/account/credentialSchemas.js';
 import { AuthScreen } from '../../components/AuthScreen/AuthScreen.js';
 import { TextButton } from '../../components/Button/TextButton.js';
-import { EmailField } from '../../components/CredentialFields/EmailField.js';
-import { PasswordField } from '../../components/CredentialFields/PasswordField.js';
+import { CredentialFields } from '../../components/CredentialFields/CredentialFields.js';
 import { SubmitFooter } from '../../components/CredentialFields/SubmitFooter.js';
 import { useCredentialForm } from '../../hooks/useCredentialForm.js';
 import { useSession, useSessionActions } from '../../hooks/useSession.js';
@@ -13,7 +11,6 @@ export function SignInScreen({ navigation }) {
   const { t } = useTranslation();
   const { endReason } = useSession();
   const { signIn } = useSessionActions();
-  const passwordRef = useRef(null);
   const form = useCredentialForm({
     schema: SIGN_IN_SCHEMA,
     initialValues: { email: '', password: '' },
@@ -28,17 +25,7 @@ export function SignInScreen({ navigation }) {
       onBack={() => navigation.popTo('Welcome')}
       footer={<SubmitFooter form={form} variant="gold" label={t('auth.signIn.submit')} />}
     >
-      <EmailField
-        {...form.getFieldProps('email')}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => passwordRef.current.focus()}
-      />
-      <PasswordField
-        {...form.getFieldProps('password')}
-        ref={passwordRef}
-        onSubmitEditing={form.submit}
-      />
+      <CredentialFields form={form} />
       <TextButton
         label={t('auth.signIn.forgotPassword')}
         onPress={() => navigation.navigate('PasswordReset', { email: form.values.email })}

@@ -1,11 +1,9 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SIGN_UP_SCHEMA } from '../../../core/account/credentialSchemas.js';
 import { AppText } from '../../components/AppText/AppText.js';
 import { AuthScreen } from '../../components/AuthScreen/AuthScreen.js';
 import { LegalLinks } from '../../components/AuthScreen/LegalLinks.js';
-import { EmailField } from '../../components/CredentialFields/EmailField.js';
-import { PasswordField } from '../../components/CredentialFields/PasswordField.js';
+import { CredentialFields } from '../../components/CredentialFields/CredentialFields.js';
 import { SubmitFooter } from '../../components/CredentialFields/SubmitFooter.js';
 import { Column } from '../../components/Layout/Layout.js';
 import { useCredentialForm } from '../../hooks/useCredentialForm.js';
@@ -14,7 +12,6 @@ import { useSessionActions } from '../../hooks/useSession.js';
 export function SignUpScreen() {
   const { t } = useTranslation();
   const { signUp } = useSessionActions();
-  const passwordRef = useRef(null);
   const form = useCredentialForm({
     schema: SIGN_UP_SCHEMA,
     initialValues: { email: '', password: '' },
@@ -28,18 +25,7 @@ export function SignUpScreen() {
       message={t('auth.signUp.message')}
       footer={<SubmitFooter form={form} variant="gold" label={t('auth.signUp.submit')} />}
     >
-      <EmailField
-        {...form.getFieldProps('email')}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => passwordRef.current.focus()}
-      />
-      <PasswordField
-        isNew
-        {...form.getFieldProps('password')}
-        ref={passwordRef}
-        onSubmitEditing={form.submit}
-      />
+      <CredentialFields form={form} isNewPassword />
       <Column justify="flex-end" style={{ flexGrow: 1 }}>
         <AppText variant="caption" color="textMuted" align="center">
           {t('auth.signUp.agreement')}

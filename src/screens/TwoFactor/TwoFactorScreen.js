@@ -18,7 +18,9 @@ export function TwoFactorScreen({ navigation, route }) {
     await (isEnabled ? enableTwoFactor(code) : disableTwoFactor(code));
     haptics.playSuccess();
     showToast(t(isEnabled ? 'security.twoFactor.enabled' : 'security.twoFactor.disabled'));
-    navigation.goBack();
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   }
 
   return (
