@@ -16,7 +16,7 @@ export function ZoomableImage({ uri, label }) {
     <View style={styles.viewport} onLayout={(event) => setSize(event.nativeEvent.layout)}>
       <GestureDetector gesture={gesture}>
         <View accessible role="img" aria-label={label} collapsable={false} style={styles.fill}>
-          <Animated.View style={[styles.fill, animatedStyle]}>
+          <Animated.View style={[styles.zoomedContent, animatedStyle]}>
             <Image
               source={{ uri }}
               contentFit="contain"
