@@ -7,13 +7,18 @@ const MIN_RELATIVE_SCORE = 0.2;
 
 const indexesByLanguage = {};
 
+/** A long word may have one typo. Short words and word pairs must match exactly. */
+function getMaxEditDistance(term) {
+  return term.length >= MIN_FUZZY_TERM_LENGTH && !term.includes(' ') ? 1 : 0;
+}
+
 function buildIndex(language) {
   const index = new MiniSearch({
     fields: ['title', 'body', 'keywords', 'questions'],
     tokenize: (text) => listSearchTerms(language, text),
     searchOptions: {
       boost: { keywords: 2, body: 0.5 },
-      fuzzy: (term) => term.length >= MIN_FUZZY_TERM_LENGTH && 1,
+      fuzzy: getMaxEditDistance,
     },
   });
   index.addAll(listArticles(language));

@@ -14,12 +14,15 @@ const ITEM_WORDS = createWordSet(
   'moneta monete lingotto lingotti lingottino lingottini sterlina sterline',
 );
 
-// A modifier matches nothing alone, but changes the topic of the next word: "where sell", "not arrive".
+// A modifier is too common to match alone, so it counts only in a pair: "where sell", "not arrive".
 const LANGUAGE_RULES = {
   en: {
     stemWord: stemEnglishWord,
     stopWords: createWordSet(...ENGLISH_STOP_WORDS, 'a gold app zecchino want need please just'),
-    modifiers: createWordSet('where who why should not cannot only up down more'),
+    modifiers: createWordSet(
+      'where who why should not cannot only up down more much many one two',
+      'get got keep make put take go see show say know use done like way thing something every',
+    ),
   },
   it: {
     stemWord: stemItalianWord,
@@ -27,7 +30,10 @@ const LANGUAGE_RULES = {
       ...ITALIAN_STOP_WORDS,
       'oro app zecchino posso può voglio vorrei cosa',
     ),
-    modifiers: createWordSet('dove chi perché non quanto devo'),
+    modifiers: createWordSet(
+      'dove chi perché non quanto quante devo più solo due tre dopo già ogni stesso',
+      'fare fammi avere vedere tenere tengo usare dire dato via modo serve',
+    ),
   },
 };
 

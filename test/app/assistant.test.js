@@ -117,6 +117,15 @@ describe('without an answer from a model', () => {
     },
   );
 
+  test('links to the next closest article', async () => {
+    await renderAssistant(buildResponse(null));
+    await pressButton(QUESTION);
+
+    await pressButton('Editing or deleting an item');
+
+    expect(screen.getByText(getArticle('en', 'editItem').body)).toBeVisible();
+  });
+
   test('answers from the Italian manual in Italian', async () => {
     await renderAssistant(buildResponse(null), { language: 'it' });
 

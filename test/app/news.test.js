@@ -23,6 +23,8 @@ function renderNews(getNews = buildResponse(), scenario = {}) {
   return renderApp({ route: { name: 'News' }, functions: { getNews }, ...scenario });
 }
 
+afterEach(() => jest.useRealTimers());
+
 describe('the list', () => {
   test('gives each entry its source and, when known, its age', async () => {
     await renderNews();
@@ -163,4 +165,15 @@ describe.each([
 
     expect(screen.getByText(contentText)).toBeVisible();
   });
+});
+
+test('a video that never loads fails after 30 seconds', async () => {
+  await renderNews(buildResponse(), { embedStatus: 'pending' });
+  await screen.findByText(ENTRIES[1].title);
+  jest.useFakeTimers();
+  await pressButton(/sovereign is struck/);
+
+  await act(async () => jest.advanceTimersByTime(30_000));
+
+  expect(screen.getByRole('heading', { name: 'Couldn’t play the video' })).toBeVisible();
 });

@@ -176,7 +176,7 @@ export const messages = {
       'I can’t give financial or tax advice, or say where prices are going. For that, talk to a qualified adviser. I can explain how Zecchino works.',
     noMatch: 'I couldn’t find that in the manual. Try other words, or browse the topics.',
     browseManual: 'Browse the manual',
-    related: 'See also',
+    related: 'Not what you meant?',
     watchVideo: 'Watch the video',
     openRoute: {
       dashboard: 'Open the Dashboard',

@@ -174,7 +174,7 @@ export const messages = {
       'Non posso dare consulenza finanziaria o fiscale, né prevedere i prezzi. Per questo rivolgiti a un professionista. Posso spiegarti come funziona Zecchino.',
     noMatch: 'Non l’ho trovato nel manuale. Prova con altre parole o sfoglia gli argomenti.',
     browseManual: 'Sfoglia il manuale',
-    related: 'Vedi anche',
+    related: 'Cercavi altro?',
     watchVideo: 'Guarda il video',
     openRoute: {
       dashboard: 'Apri Riepilogo',

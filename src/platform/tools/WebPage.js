@@ -4,8 +4,8 @@ import { isHttpsUrl } from '../../../core/links/webLinks.js';
 // A news page is readable well before its last script has loaded.
 const READABLE_PROGRESS = 0.6;
 
-/** Shows an https page and fills its parent. It keeps no cookies and opens no other app. */
-export function WebPage({ url, onReady, onError }) {
+/** Shows an https page and fills its parent. `onOpenUrl` gets each https link to a new window. */
+export function WebPage({ url, onReady, onError, onOpenUrl }) {
   return (
     <WebView
       source={{ uri: url }}
@@ -14,6 +14,9 @@ export function WebPage({ url, onReady, onError }) {
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={(request) =>
         isHttpsUrl(request.url) || request.url.startsWith('about:')
+      }
+      onOpenWindow={({ nativeEvent: { targetUrl } }) =>
+        isHttpsUrl(targetUrl) && onOpenUrl(targetUrl)
       }
       allowsInlineMediaPlayback
       decelerationRate={0.998}

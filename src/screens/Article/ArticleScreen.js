@@ -41,7 +41,7 @@ export function ArticleScreen({ route }) {
       }
     >
       <Column isFlexible style={{ paddingBottom: insets.bottom }}>
-        <WebPage url={url} {...embed.callbacks} />
+        <WebPage url={url} onOpenUrl={openUrl} {...embed.callbacks} />
       </Column>
       {embed.status === 'loading' && <ArticleSkeleton />}
     </Screen>

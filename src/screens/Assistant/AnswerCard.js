@@ -67,7 +67,7 @@ function AnswerContent({ answer }) {
       </Column>
       {videoId && <VideoRow videoId={videoId} title={article.title} />}
       <ManualArticleButton articleId={article.id} />
-      {relatedArticles.length > 0 && <RelatedArticles articles={relatedArticles} />}
+      {source !== 'model' && <RelatedArticles articles={relatedArticles} />}
     </>
   );
 }
@@ -103,9 +103,9 @@ function VideoRow({ videoId, title }) {
   );
 }
 
+/** Word matching often misses an indirect question, so the other articles stay one tap away. */
 function RelatedArticles({ articles }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { openRoute } = useRouteAccess();
   return (
     <View>
@@ -113,15 +113,25 @@ function RelatedArticles({ articles }) {
         {t('assistant.related')}
       </AppText>
       {articles.map(({ id, title }) => (
-        <TextButton
+        <ManualLink
           key={id}
           label={title}
-          weight="medium"
-          trailingIcon="chevron-right"
           onPress={() => openRoute('ManualArticle', { articleId: id })}
-          style={styles.relatedLink}
         />
       ))}
+      <ManualLink label={t('assistant.browseManual')} onPress={() => openRoute('Manual')} />
     </View>
+  );
+}
+
+function ManualLink(buttonProps) {
+  const styles = useStyles();
+  return (
+    <TextButton
+      weight="medium"
+      trailingIcon="chevron-right"
+      style={styles.relatedLink}
+      {...buttonProps}
+    />
   );
 }

@@ -14,7 +14,7 @@ export const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.primary,
   },
   answer: { marginRight: SPACING.lg, borderTopLeftRadius: BUBBLE_TAIL_RADIUS },
-  videoThumbnail: { width: 88, height: 52 },
+  videoThumbnail: { width: 68, height: 48 },
   relatedLink: { justifyContent: 'space-between' },
   input: { minHeight: TOUCH_TARGET_SIZE },
   flexible: { flex: 1 },
