@@ -12,6 +12,15 @@ export function updateIfUnchanged(batch, snapshot, fields) {
   batch.update(snapshot.ref, fields, { lastUpdateTime: snapshot.updateTime });
 }
 
+/** Like updateIfUnchanged, for a document that may not exist yet. */
+export function upsertIfUnchanged(batch, snapshot, fields) {
+  if (snapshot.exists) {
+    updateIfUnchanged(batch, snapshot, fields);
+  } else {
+    batch.create(snapshot.ref, fields);
+  }
+}
+
 /** Commits `batch` atomically. Resolves to false, with nothing written, if it lost a conflict. */
 export async function commitUnlessConflict(batch) {
   try {

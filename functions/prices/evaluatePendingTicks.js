@@ -1,30 +1,28 @@
 import { isStaleQuote } from '../../core/prices/quotes.js';
 import { evaluateAlerts } from '../alerts/evaluateAlerts.js';
+import { commitUnlessConflict, updateIfUnchanged } from '../jobs/conditionalWrites.js';
 import { getJobStateReference, readJobState } from './priceJobState.js';
 
 /** Applies each published tick to the alerts, in order. After a failure the next run resumes here. */
 export async function evaluatePendingTicks(context) {
-  let state = readJobState(await getJobStateReference(context.firestore).get());
-  while (state.pendingTicks.length > 0) {
-    const [tick] = state.pendingTicks;
-    const prices = isStaleQuote(tick.publishedAt, context.clock.now()) ? {} : tick.prices;
-    await evaluateAlerts(context, { ...tick, prices, previousPrices: state.evaluatedPrices });
-    state = await completeTick(context, tick.id, prices);
+  const state = readJobState(await getJobStateReference(context.firestore).get());
+  let { evaluatedPrices } = state;
+  for (const tick of state.pendingTicks) {
+    if (!isStaleQuote(tick.publishedAt, context.clock.now())) {
+      await evaluateAlerts(context, { ...tick, previousPrices: evaluatedPrices });
+      evaluatedPrices = { ...evaluatedPrices, ...tick.prices };
+    }
+    await completeTick(context, tick.id, evaluatedPrices);
   }
 }
 
-/** Advances the evaluated prices, unless an overlapping run did. Resolves to the current state. */
-function completeTick({ firestore }, tickId, prices) {
-  const stateReference = getJobStateReference(firestore);
-  return firestore.runTransaction(async (transaction) => {
-    const state = readJobState(await transaction.get(stateReference));
-    const [firstTick, ...pendingTicks] = state.pendingTicks;
-    if (firstTick?.id !== tickId) {
-      return state;
-    }
-    const evaluatedPrices = { ...state.evaluatedPrices, ...prices };
-    const nextState = { ...state, pendingTicks, evaluatedPrices };
-    transaction.set(stateReference, nextState);
-    return nextState;
-  });
+/** After a conflict the tick may stay pending. Evaluating it again changes nothing. */
+async function completeTick({ firestore }, tickId, evaluatedPrices) {
+  const snapshot = await getJobStateReference(firestore).get();
+  const [firstTick, ...pendingTicks] = readJobState(snapshot).pendingTicks;
+  if (firstTick?.id === tickId) {
+    const batch = firestore.batch();
+    updateIfUnchanged(batch, snapshot, { pendingTicks, evaluatedPrices });
+    await commitUnlessConflict(batch);
+  }
 }

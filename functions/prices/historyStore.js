@@ -1,19 +1,22 @@
 import { PRICE_HISTORY_COLLECTION } from '../../core/account/documentPaths.js';
 import { buildDailyUpdates } from '../../core/prices/historyUpdates.js';
 import { INTRADAY_RETENTION_MS } from '../../core/prices/priceHistory.js';
+import { upsertIfUnchanged } from '../jobs/conditionalWrites.js';
 import { deleteMatches } from '../jobs/queryPages.js';
 
-/** Merges `updates` into the stored buckets. Call it before the transaction's other writes. */
-export async function writeHistory({ firestore, clock }, transaction, updates) {
+export function getHistoryStateReference(firestore) {
+  return firestore.doc('jobState/history');
+}
+
+/** Makes `writer`, a batch or a transaction, merge `updates` into the stored buckets. */
+export function addHistoryWrites({ firestore, clock }, writer, { historySnapshot, updates }) {
   const history = firestore.collection(PRICE_HISTORY_COLLECTION);
-  const newestBuckets = await transaction.get(
-    history.orderBy('updatedAt', 'desc').limit(1).select('updatedAt'),
-  );
   // Apps fetch the buckets after the greatest `updatedAt` that they hold, so it must increase with
   // each commit, even when a backfill overlaps the job or runs on a computer with a slow clock.
-  const updatedAt = Math.max(clock.now(), (newestBuckets.docs[0]?.get('updatedAt') ?? 0) + 1);
+  const updatedAt = Math.max(clock.now(), (historySnapshot.get('updatedAt') ?? 0) + 1);
+  upsertIfUnchanged(writer, historySnapshot, { updatedAt });
   for (const [bucketId, update] of Object.entries(updates)) {
-    transaction.set(history.doc(bucketId), { ...update, updatedAt }, { merge: true });
+    writer.set(history.doc(bucketId), { ...update, updatedAt }, { merge: true });
   }
 }
 
@@ -30,7 +33,10 @@ export function backfillHistory(context, { seriesName, rows, shouldOverwrite }) 
       ...dailyBuckets.docs.map((bucket) => bucket.get('points')),
     );
     const newRows = rows.filter(({ date }) => shouldOverwrite || !storedPoints[date]?.[seriesName]);
-    await writeHistory(context, transaction, buildDailyUpdates(seriesName, newRows));
+    addHistoryWrites(context, transaction, {
+      historySnapshot: await transaction.get(getHistoryStateReference(context.firestore)),
+      updates: buildDailyUpdates(seriesName, newRows),
+    });
     return { writtenCount: newRows.length, keptCount: rows.length - newRows.length };
   });
 }

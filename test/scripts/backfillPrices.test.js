@@ -6,9 +6,11 @@ import { promisify } from 'node:util';
 import { PRICE_HISTORY_COLLECTION } from '../../core/account/documentPaths.js';
 import { DAY_MS } from '../../core/dates/calendarDate.js';
 import { LOOPBACK_HOST, TEST_PORTS } from '../../dev/emulators/emulatorSettings.js';
+import { createPriceJobDriver } from '../support/priceJob.js';
 import { setUpTestServer } from '../support/serverHooks.js';
 
 const server = setUpTestServer();
+const { runTicks } = createPriceJobDriver(server);
 const BUCKET_PATH = `${PRICE_HISTORY_COLLECTION}/daily-2020`;
 const ENVIRONMENT = {
   FIRESTORE_EMULATOR_HOST: `${LOOPBACK_HOST}:${TEST_PORTS.firestore}`,
@@ -25,11 +27,9 @@ async function runBackfill(csvText, ...flags) {
   }).finally(() => rm(directory, { recursive: true }));
 }
 
-function seedBucket(overrides) {
+function seedBucket() {
   const points = { '2020-03-16': { gold: 1500, eurUsd: 1.1 } };
-  return server.context.firestore
-    .doc(BUCKET_PATH)
-    .set({ kind: 'daily', points, updatedAt: 1, ...overrides });
+  return server.context.firestore.doc(BUCKET_PATH).set({ kind: 'daily', points, updatedAt: 1 });
 }
 
 test('adds the missing values and keeps the stored ones', async () => {
@@ -55,8 +55,9 @@ test('--overwrite replaces the stored value of that series only', async () => {
 });
 
 test("advances updatedAt past the apps' cursor when the operator's clock is slow", async () => {
-  const cursorMs = Date.now() + DAY_MS;
-  await seedBucket({ updatedAt: cursorMs });
+  server.context.clock.advanceBy(DAY_MS);
+  await runTicks(100);
+  const [{ updatedAt: cursorMs }] = await server.readCollection(PRICE_HISTORY_COLLECTION);
 
   await runBackfill('date,value\n2020-04,1683\n');
 

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { formatMarketPrice } from '../../../core/alerts/alertPrices.js';
 import { AppText } from '../../components/AppText/AppText.js';
-import { Hero } from '../../components/Hero/Hero.js';
+import { HeroCard } from '../../components/Hero/HeroCard.js';
 import { Column } from '../../components/Layout/Layout.js';
 import { QuoteStatus } from '../../components/QuoteStatus/QuoteStatus.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useMarketPrice } from '../../hooks/usePriceAlerts.js';
-import { styles } from './styles.js';
 import { ThresholdChart } from './ThresholdChart.js';
 
 export function LivePriceCard({ fields }) {
@@ -14,16 +13,18 @@ export function LivePriceCard({ fields }) {
   const formatters = useFormatters();
   const price = useMarketPrice(fields);
   return (
-    <Hero style={styles.priceCard}>
-      <Column accessible>
-        <QuoteStatus metal={fields.metal} />
-        {price === null ? (
-          <AppText>{t('alertEditor.noPrice')}</AppText>
-        ) : (
-          <AppText variant="title">{formatMarketPrice(formatters, price, fields)}</AppText>
-        )}
+    <HeroCard>
+      <Column gap="sm">
+        <Column accessible>
+          <QuoteStatus metal={fields.metal} />
+          {price === null ? (
+            <AppText>{t('alertEditor.noPrice')}</AppText>
+          ) : (
+            <AppText variant="title">{formatMarketPrice(formatters, price, fields)}</AppText>
+          )}
+        </Column>
+        <ThresholdChart fields={fields} />
       </Column>
-      <ThresholdChart fields={fields} />
-    </Hero>
+    </HeroCard>
   );
 }

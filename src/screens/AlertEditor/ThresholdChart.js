@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { formatMarketPrice } from '../../../core/alerts/alertPrices.js';
+import { findLowAndHigh } from '../../../core/charts/downsample.js';
 import { AppText } from '../../components/AppText/AppText.js';
 import { Row } from '../../components/Layout/Layout.js';
 import { LineChart } from '../../components/LineChart/LineChart.js';
@@ -28,14 +29,13 @@ export function ThresholdChart({ fields }) {
     return null;
   }
 
-  const lowPrice = Math.min(...points.map(({ price }) => price));
-  const highPrice = Math.max(...points.map(({ price }) => price));
+  const { low, high } = findLowAndHigh(points, 'price');
   const range = {
-    low: formatMarketPrice(formatters, lowPrice, fields),
-    high: formatMarketPrice(formatters, highPrice, fields),
+    low: formatMarketPrice(formatters, low, fields),
+    high: formatMarketPrice(formatters, high, fields),
   };
   const series = [{ key: 'price', color: colors.series[metal], hasArea: true }];
-  if (threshold > lowPrice / MAX_THRESHOLD_RATIO && threshold < highPrice * MAX_THRESHOLD_RATIO) {
+  if (threshold > low / MAX_THRESHOLD_RATIO && threshold < high * MAX_THRESHOLD_RATIO) {
     series.push({ key: 'threshold', color: colors.text, isDashed: true });
   }
 
