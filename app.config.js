@@ -34,6 +34,7 @@ export default {
   android: {
     package: APP_ID,
     // A device backup would include the widget's value and data whose key cannot be restored.
+    // data_extraction_rules.xml in modules/widget disables device-to-device transfers too.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './src/assets/adaptive-icon.png', backgroundColor: NAVY },
     blockedPermissions: [

@@ -92,6 +92,17 @@ for (const [tagName, baseClass] of [
   });
 }
 
+test('the manifest excludes all app data from device-to-device transfers', () => {
+  const [application] = readXmlElements(MANIFEST_PATH, 'application');
+  const rulesName = application.getAttribute('android:dataExtractionRules').replace('@', '');
+
+  const excludedDomains = readXmlElements(`${RESOURCE_DIRECTORY}/${rulesName}.xml`, 'exclude')
+    .filter((element) => element.parentNode.nodeName === 'device-transfer')
+    .map((element) => element.getAttribute('domain'));
+
+  assert.deepEqual(excludedDomains, ['root', 'file', 'database', 'sharedpref', 'external']);
+});
+
 test('every Android string has an Italian translation', () => {
   assert.deepEqual(listTranslatableStrings('values-it'), listTranslatableStrings('values'));
 });
