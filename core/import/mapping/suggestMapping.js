@@ -1,0 +1,128 @@
+import { AppError } from '../../errors/appError.js';
+import { isBlankCell, isBlankRow } from '../cells/cell.js';
+import { findCurrency } from '../cells/currency.js';
+import { findWeightUnit } from '../cells/weight.js';
+import { forEachInChunks } from '../forEachInChunks.js';
+import { findNamedPresets } from '../types/findNamedPresets.js';
+import { parseItemName } from '../types/parseItemName.js';
+import { COLUMN_FIELDS } from './columnFields.js';
+import { findHeaderRow, isUnitsRow, listHeaders } from './headerRow.js';
+import { findHeaderRule, hasDates } from './headerRules.js';
+import { inferFormats } from './inferFormats.js';
+import { inferWeightColumn } from './inferWeightColumn.js';
+
+const SAMPLE_COUNT = 30;
+const FEES_INCLUDED_PATTERN =
+  /\b(incl|compres|con (spese|commissioni|spedizione)|with (fees|shipping))/i;
+
+/** Returns the sheet with data whose header names the most fields. */
+export function suggestSheet(sheets) {
+  const fieldCounts = sheets.map(({ rows }) => {
+    const { rowIndex = -1, fieldCount = 0 } = findHeaderRow(rows) ?? {};
+    return rows.slice(rowIndex + 1).every(isBlankRow) ? -1 : fieldCount;
+  });
+  return sheets[fieldCounts.indexOf(Math.max(...fieldCounts))];
+}
+
+/**
+ * Suggests how to read `sheet`. Resolves to `{ headerRowIndex, columns, defaults }`:
+ *
+ *   headerRowIndex   -1 if the sheet has no header
+ *   columns          `[{ index, header, samples, field, currency, weightUnit }]`, with the formats
+ *                    of inferFormats; `field` is a key of COLUMN_FIELDS, or null to ignore the column
+ *   defaults         `{ currency, origin, purchaseDate }` for the rows that state none
+ */
+export async function suggestMapping(sheet, { locale, onProgress }) {
+  const headerRowIndex = findHeaderRow(sheet.rows)?.rowIndex ?? -1;
+  const dataRows = sheet.rows.slice(headerRowIndex + 1);
+  if (dataRows.every(isBlankRow)) {
+    throw new AppError('spreadsheetHeaderOnly', 'the sheet has no row below its header');
+  }
+  const headers = headerRowIndex < 0 ? [] : listHeaders(sheet.rows, headerRowIndex);
+  const columns = await listColumns(headers, dataRows, onProgress);
+  const fields =
+    headerRowIndex < 0 ? suggestFieldsFromCells(columns) : suggestFieldsFromHeaders(columns);
+  const mappedColumns = columns.map((column, position) => ({
+    ...column,
+    field: fields[position],
+    currency: findHeaderCurrency(column.header),
+    weightUnit: findWeightUnit(column.header) ?? 'g',
+  }));
+  const sampleRows = dataRows.slice(0, SAMPLE_COUNT);
+  const mapping = {
+    headerRowIndex,
+    columns: mappedColumns.map((column) =>
+      COLUMN_FIELDS[column.field]?.isWeight
+        ? inferWeightColumn(column, mappedColumns, sampleRows)
+        : column,
+    ),
+    defaults: { currency: 'EUR', origin: 'purchase', purchaseDate: null },
+  };
+  return inferFormats(sheet, mapping, { locale, onProgress });
+}
+
+/** Returns the columns that have a header or a cell, each with its first cells as `samples`. */
+async function listColumns(headers, dataRows, onProgress) {
+  const columns = headers.map((header, index) => ({ index, header, samples: [] }));
+  function collectSamples(cells, rowIndex) {
+    if (rowIndex === 0 && isUnitsRow(cells)) {
+      return;
+    }
+    for (let index = 0; index < cells.length; index += 1) {
+      columns[index] ??= { index, header: '', samples: [] };
+      if (columns[index].samples.length < SAMPLE_COUNT && !isBlankCell(cells[index])) {
+        columns[index].samples.push(cells[index]);
+      }
+    }
+  }
+  await forEachInChunks(dataRows, collectSamples, onProgress && (() => onProgress(0)));
+  return columns.filter(({ header, samples }) => header !== '' || samples.length > 0);
+}
+
+function suggestFieldsFromHeaders(columns) {
+  const rules = columns.map(({ header, samples }) => findHeaderRule(header, samples));
+  const fields = columns.map(() => null);
+  for (const isWeak of [false, true]) {
+    rules.forEach((rule, position) => {
+      if (rule?.field && Boolean(rule.isWeak) === isWeak) {
+        const firstColumn = columns[fields.indexOf(rule.field)];
+        if (
+          !firstColumn ||
+          (!isWeak && canShareField(rule.field, firstColumn, columns[position]))
+        ) {
+          fields[position] = rule.field;
+        }
+      }
+    });
+  }
+  const totalHeader = columns[fields.indexOf('totalPrice')]?.header ?? '';
+  const areFeesInTotal = FEES_INCLUDED_PATTERN.test(totalHeader) && !fields.includes('unitPrice');
+  return fields.map((field) => (field === 'totalFees' && areFeesInTotal ? null : field));
+}
+
+/** In Italian, "cad." and "l'uno" mean "each", not Canadian dollars and lire. */
+function findHeaderCurrency(header) {
+  const isEnglish = /\b(price|cost|total|paid|amount|fees?)\b/i.test(header);
+  return findCurrency(isEnglish ? header : header.replace(/\bcad\b|\bl['’]/gi, ''));
+}
+
+function canShareField(field, firstColumn, column) {
+  if (field === 'unitPrice' || field === 'totalPrice') {
+    const currencies = [firstColumn, column].map(({ header }) => findHeaderCurrency(header));
+    return !currencies.includes(null) && currencies[0] !== currencies[1];
+  }
+  return Boolean(COLUMN_FIELDS[field].combine);
+}
+
+/** Without headers only names and dates are recognizable. The user maps the numbers. */
+function suggestFieldsFromCells(columns) {
+  const namesPreset = (cell) => findNamedPresets(parseItemName(cell)).presets.length > 0;
+  const nameColumn = columns.find(({ samples }) => samples.some(namesPreset));
+  const dateColumn = columns.find(({ samples }) =>
+    hasDates(samples.filter((cell) => Number.isNaN(Number(cell)))),
+  );
+  return columns.map((column) => {
+    if (column === nameColumn) return 'name';
+    return column === dateColumn ? 'purchaseDate' : null;
+  });
+}
