@@ -17,6 +17,8 @@ export function createChatClient({ baseUrl, model, apiKey, timeoutMs }) {
         ...(apiKey && { authorization: `Bearer ${apiKey}` }),
       },
       body: JSON.stringify(body),
+      // A redirect would send the user's content to a host that the operator did not configure.
+      redirect: 'error',
       signal: AbortSignal.timeout(timeoutMs),
     });
     if (!response.ok) {
@@ -41,7 +43,7 @@ export function createChatClient({ baseUrl, model, apiKey, timeoutMs }) {
       if (choices[0].finish_reason !== 'stop') {
         throw new AppError('serviceUnavailable', 'chat completion finish_reason is not "stop"');
       }
-      return JSON.parse(choices[0].message.content);
+      return JSON.parse(choices[0].message.content ?? '');
     } catch (error) {
       throw error instanceof AppError
         ? error
