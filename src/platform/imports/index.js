@@ -1,1 +1,10 @@
-export const importPlatform = {};
+import { getCameraPermissionsAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { Viewfinder } from './Viewfinder.js';
+
+export const importPlatform = {
+  camera: {
+    Viewfinder,
+    hasPermission: async () => (await getCameraPermissionsAsync()).granted,
+    requestPermission: async () => (await requestCameraPermissionsAsync()).granted,
+  },
+};
