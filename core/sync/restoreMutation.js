@@ -6,9 +6,9 @@ export function calculateQuantityRemaining(item) {
 }
 
 /**
- * `payload` is `{ restoreId, items, settings }`. Each item is a backup's item with its `sales`, and
- * `settings` holds the fields to restore, or is null. An item that exists is left as it is, and one
- * that was deleted before the restore comes back.
+ * Each of `payload.items` is a backup's item with its `sales`. One that exists is left as it is, and
+ * one that was deleted before the restore comes back. `payload.settings` may be null.
+ * The payload's `restoreId` and `priceAlerts` are for the restoreBackup callable alone.
  */
 export function applyRestoreBackup(records, { userId, updatedAt, payload }) {
   const changes = { items: [], sales: [] };

@@ -108,6 +108,14 @@ describe('the Dashboard’s sync notice', () => {
   });
 });
 
+test('a new device shows the latest snapshot, dated, during its first sync', async () => {
+  const amounts = { marketValueCents: 2_594_188, saleValueCents: 2_516_363, costCents: 1_392_400 };
+
+  await renderApp({ isSyncPending: true, snapshots: [{ date: '2027-01-05', ...amounts }] });
+
+  expect(await screen.findByText(/5 Jan/)).toBeVisible();
+});
+
 describe('Backup', () => {
   const portfolio = buildSamplePortfolio();
   const route = { name: 'Backup' };

@@ -59,7 +59,11 @@ const COLLECTIONS = [
   { path: 'priceHistory/id', ownerAccess: ['get', 'list'], isShared: true },
   { path: `${ACCOUNT_PATH}/quotas/id`, ownerAccess: [] },
   { path: `${ACCOUNT_PATH}/restores/id`, ownerAccess: [] },
+  { path: `${ACCOUNT_PATH}/codes/current`, ownerAccess: [] },
+  { path: 'accountDeletions/id', ownerAccess: [] },
   { path: 'jobState/id', ownerAccess: [] },
+  { path: 'newsCache/it', ownerAccess: [] },
+  { path: 'purchases/id', ownerAccess: [] },
 ];
 
 /** Tries every operation on every collection, and returns the allowed ones by path. */

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { AppText } from '../../components/AppText/AppText.js';
 import { Banner } from '../../components/Banner/Banner.js';
-import { Button } from '../../components/Button/Button.js';
 import { ListCard } from '../../components/Card/ListCard.js';
 import { ListRow } from '../../components/ListRow/ListRow.js';
 import { RouteRow } from '../../components/RouteRow/RouteRow.js';
@@ -11,6 +9,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useBackup } from '../../hooks/useBackup.js';
 import { useErrorText } from '../../hooks/useErrorText.js';
 import { useItems, useSales } from '../../hooks/usePortfolio.js';
+import { BackupFooter } from './BackupFooter.js';
 import { BackupSummary } from './BackupSummary.js';
 
 export function BackupOverview({ onBackupPicked }) {
@@ -28,17 +27,13 @@ export function BackupOverview({ onBackupPicked }) {
     <Screen
       title={t('backup.title')}
       footer={
-        <>
-          <AppText variant="caption" color="textMuted" align="center">
-            {t('backup.notEncrypted')}
-          </AppText>
-          <Button
-            label={t('backup.save')}
-            icon="tray-arrow-down"
-            isLoading={exportAction.isRunning}
-            onPress={exportAction.run}
-          />
-        </>
+        <BackupFooter
+          note={t('backup.notEncrypted')}
+          label={t('backup.save')}
+          icon="tray-arrow-down"
+          isLoading={exportAction.isRunning}
+          onPress={exportAction.run}
+        />
       }
     >
       <BackupSummary

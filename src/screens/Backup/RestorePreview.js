@@ -2,7 +2,6 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FREE_ITEM_LIMIT } from '../../../core/plan/plan.js';
-import { AppText } from '../../components/AppText/AppText.js';
 import { Banner } from '../../components/Banner/Banner.js';
 import { Button } from '../../components/Button/Button.js';
 import { ListCard } from '../../components/Card/ListCard.js';
@@ -16,6 +15,7 @@ import { useRestore } from '../../hooks/useBackup.js';
 import { useItems } from '../../hooks/usePortfolio.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useToast } from '../../hooks/useToast.js';
+import { BackupFooter } from './BackupFooter.js';
 import { BackupSummary } from './BackupSummary.js';
 import { RestoreDetails } from './RestoreDetails.js';
 
@@ -54,17 +54,13 @@ export function RestorePreview({ backup, onClose }) {
       title={t('backup.preview.title')}
       onBack={onClose}
       footer={
-        <>
-          <AppText variant="caption" color="textMuted" align="center">
-            {t('backup.preview.footnote')}
-          </AppText>
-          <Button
-            label={t('backup.preview.confirm')}
-            isDisabled={!hasRecordsToAdd && !includesSettings}
-            isLoading={restoreAction.isRunning}
-            onPress={restoreAction.run}
-          />
-        </>
+        <BackupFooter
+          note={t('backup.preview.footnote')}
+          label={t('backup.preview.confirm')}
+          isDisabled={!hasRecordsToAdd && !includesSettings}
+          isLoading={restoreAction.isRunning}
+          onPress={restoreAction.run}
+        />
       }
     >
       <BackupSummary

@@ -39,8 +39,8 @@ export function SyncStatusScreen() {
         keyExtractor={({ mutation }) => mutation.id}
         getItemType={({ mutation }) => mutation.status}
         renderItem={({ item: row }) => <MutationRow {...row} />}
-        ListHeaderComponent={SyncSummary}
-        ListEmptyComponent={SyncExplanation}
+        ListHeaderComponent={<SyncSummary />}
+        ListEmptyComponent={<SyncExplanation />}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
       />

@@ -31,7 +31,6 @@ const RECENT_NOTIFICATION_COUNT = 50;
  */
 export function subscribeToRecords(firestore, { userId, cursorMs, onUpdate, onError }) {
   const outdatedSources = new Set();
-  let hasDeliveredUpdate = false;
   let update = null;
 
   function queryCollection(name, ...constraints) {
@@ -55,12 +54,14 @@ export function subscribeToRecords(firestore, { userId, cursorMs, onUpdate, onEr
   }
 
   function listenToAccount() {
+    let wasUpToDate = false;
     return listenToSource(doc(firestore, getAccountPath(userId)), (snapshot) => {
       update.replacements.account = snapshot.data() ?? null;
       // The SDK signals a lost connection only by answering from its cache.
-      if (snapshot.metadata.fromCache && (hasDeliveredUpdate || !snapshot.exists())) {
+      if (snapshot.metadata.fromCache && (wasUpToDate || !snapshot.exists())) {
         onError(new AppError('networkUnavailable', 'the Firestore listener is offline'));
       }
+      wasUpToDate = !snapshot.metadata.fromCache;
     });
   }
 
@@ -83,7 +84,6 @@ export function subscribeToRecords(firestore, { userId, cursorMs, onUpdate, onEr
     if (update && outdatedSources.size === 0) {
       const completedUpdate = update;
       update = null;
-      hasDeliveredUpdate = true;
       onUpdate(completedUpdate);
     }
   }

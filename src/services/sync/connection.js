@@ -1,9 +1,5 @@
 import { selectSyncErrorCode, syncStateChanged } from '../../store/mutationsSlice.js';
-import {
-  replicaUpdated,
-  selectIsPortfolioLoaded,
-  selectReplica,
-} from '../../store/replicaSlice.js';
+import { replicaUpdated, selectReplica } from '../../store/replicaSlice.js';
 import { createRetryTimer } from '../async/retryTimer.js';
 import { confirmSession } from '../session/session.js';
 import { getCursorMs, getLatestSyncedAt } from './cursor.js';
@@ -61,14 +57,13 @@ export function startConnection(services, { userId, persistence }) {
 
   async function connect() {
     const { serverTimeMs } = await confirmSession(services);
-    const replacements = { serverOffsetMs: serverTimeMs - clock.now() };
-    if (!isStopped && !selectIsPortfolioLoaded(store.getState())) {
-      replacements.snapshots = await backend.records.fetchLatestSnapshots(userId);
-    }
+    const serverOffsetMs = serverTimeMs - clock.now();
+    // A new device shows this during its first sync. Unlike a listener, the read fails when offline.
+    const snapshots = await backend.records.fetchLatestSnapshots(userId);
     if (isStopped) {
       return;
     }
-    store.dispatch(replicaUpdated({ replacements }));
+    store.dispatch(replicaUpdated({ replacements: { serverOffsetMs, snapshots } }));
     const unsubscribe = backend.records.subscribe({
       userId,
       cursorMs: getCursorMs(selectReplica(store.getState())),

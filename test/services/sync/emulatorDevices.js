@@ -15,11 +15,11 @@ export function setUpEmulatorDevices() {
 
     /** Resolves to a device that has completed its first sync. */
     async startDevice(user, platform = createFakeBasePlatform()) {
-      const { backend } = await connectToServer(server, user);
+      const { backend, client } = await connectToServer(server, user);
       const device = startSyncDevice({ platform, backend, user });
       devices.push(device);
       await syncDevice(device);
-      return device;
+      return { ...device, firestore: client.firestore };
     },
 
     async restartDevice(device) {

@@ -1,4 +1,6 @@
+import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { HOUR_MS, getLocalDate } from '../../../core/dates/calendarDate.js';
+import { waitForListeners } from '../../../src/services/firebase/subscribeToRecords.js';
 import {
   addItem,
   deleteItem,
@@ -7,7 +9,8 @@ import {
   updateItem,
   updateSettings,
 } from '../../../src/services/portfolio/portfolioActions.js';
-import { selectRejectedMutations } from '../../../src/store/mutationsSlice.js';
+import { selectRejectedMutations, selectSyncErrorCode } from '../../../src/store/mutationsSlice.js';
+import { selectActiveItemCount } from '../../../src/store/portfolioSelectors.js';
 import { pricesUpdated } from '../../../src/store/pricesSlice.js';
 import { selectLatestSnapshot } from '../../../src/store/replicaSlice.js';
 import { buildItem, buildItemFields, buildQuotes, buildSale } from '../../support/builders.js';
@@ -136,5 +139,37 @@ test('today’s snapshot holds the value after a change', async () => {
     marketValueCents: 73_200,
     saleValueCents: 71_004,
     costCents: 50_000,
+  });
+});
+
+describe('when Firestore is unreachable on a device that reports a connection', () => {
+  async function startDisconnectedDevice(user) {
+    const device = await startDevice(user);
+    device.network.setOnline(false);
+    // The emulator keeps the listeners of a stream that closes before it has removed them.
+    await waitForListeners(device.firestore, user.userId);
+    await disableNetwork(device.firestore);
+    device.network.setOnline(true);
+    await waitForState(device.store, selectSyncErrorCode);
+    return device;
+  }
+
+  test('sync fails with networkUnavailable', async () => {
+    const device = await startDisconnectedDevice(await server.seedUser());
+
+    expect(device.select(selectSyncErrorCode)).toBe('networkUnavailable');
+  });
+
+  test('the device catches up by itself afterwards', async () => {
+    const user = await server.seedUser();
+    const otherDevice = await startDevice(user);
+    const device = await startDisconnectedDevice(user);
+    await addItem(otherDevice, buildItemFields());
+    await syncDevice(otherDevice);
+
+    await enableNetwork(device.firestore);
+    await syncDevice(device);
+
+    expect(device.select(selectActiveItemCount)).toBe(1);
   });
 });

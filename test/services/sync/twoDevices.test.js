@@ -19,7 +19,7 @@ const ITEM = buildItem({ quantity: 5 });
 
 async function startOfflineDevices(items = [ITEM]) {
   const user = await server.seedUser({ items });
-  const devices = await Promise.all([startDevice(user), startDevice(user)]);
+  const devices = [await startDevice(user), await startDevice(user)];
   devices.forEach((device) => device.network.setOnline(false));
   return { user, devices };
 }
