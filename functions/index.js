@@ -11,10 +11,17 @@ import { createFunctions } from './createFunctions.js';
 import { createInvoiceAdapters } from './invoices/adapters.js';
 import { createNewsAdapters } from './news/adapters.js';
 import { createPriceAdapters } from './prices/adapters.js';
+import { readDeploymentSettings } from './settings.js';
 
-// SECRET_SETTINGS is one Secret Manager secret: a JSON object of the settings that hold credentials.
-setGlobalOptions({ region: FUNCTIONS_REGION, secrets: ['SECRET_SETTINGS'] });
-const settings = { ...process.env, ...JSON.parse(process.env.SECRET_SETTINGS ?? '{}') };
+setGlobalOptions({
+  region: FUNCTIONS_REGION,
+  secrets: ['SECRET_SETTINGS'],
+  // An idle instance uses about 110 MB, and it serves up to 80 requests at a time.
+  memory: '512MiB',
+  // A new project's Cloud Run quota can reject the default of 100.
+  maxInstances: 10,
+});
+const settings = readDeploymentSettings(process.env);
 const baseContext = createBaseContext(initializeApp());
 
 // Firebase deploys each member of this group as `api-<name>`.
