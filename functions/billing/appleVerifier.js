@@ -1,13 +1,13 @@
 import { SignJWT, decodeJwt, importPKCS8 } from 'jose';
 import { PRODUCT_IDS } from '../../core/plan/products.js';
 import {
-  STORE_TIMEOUT_MS,
-  createStoreError,
+  callService,
+  createServiceError,
   requireSuccess,
-  runStoreRequest,
-} from './storeRequest.js';
+  sendRequest,
+} from '../http/httpClient.js';
 
-const REQUEST_NAME = 'App Store subscription request';
+const DEFAULT_TIMEOUT_MS = 8000;
 const STATES_BY_STATUS = { 1: 'active', 2: 'expired', 3: 'onHold', 4: 'gracePeriod', 5: 'revoked' };
 const TRANSACTION_ID_PATTERN = /^\d{1,20}$/;
 const UNKNOWN_TRANSACTION_STATUSES = [400, 404];
@@ -19,7 +19,7 @@ const UNKNOWN_TRANSACTION_STATUSES = [400, 404];
  */
 export function createAppleVerifier(options) {
   const { productionUrl, sandboxUrl, bundleId, issuerId, keyId, privateKey } = options;
-  const { timeoutMs = STORE_TIMEOUT_MS } = options;
+  const { timeoutMs = DEFAULT_TIMEOUT_MS } = options;
 
   async function requestStatuses(baseUrl, transactionId) {
     const bearerToken = await new SignJWT({ bid: bundleId })
@@ -29,9 +29,9 @@ export function createAppleVerifier(options) {
       .setIssuedAt()
       .setExpirationTime('5m')
       .sign(await importPKCS8(privateKey, 'ES256'));
-    return fetch(`${baseUrl}/inApps/v1/subscriptions/${transactionId}`, {
+    return sendRequest(`${baseUrl}/inApps/v1/subscriptions/${transactionId}`, {
       headers: { authorization: `Bearer ${bearerToken}` },
-      signal: AbortSignal.timeout(timeoutMs),
+      timeoutMs,
     });
   }
 
@@ -53,7 +53,7 @@ export function createAppleVerifier(options) {
     if (UNKNOWN_TRANSACTION_STATUSES.includes(response.status)) {
       return null;
     }
-    requireSuccess(response, REQUEST_NAME);
+    requireSuccess(response);
     const { data: subscriptionGroups } = await response.json();
     const statusItem = subscriptionGroups
       .flatMap((group) => group.lastTransactions)
@@ -63,7 +63,7 @@ export function createAppleVerifier(options) {
 
   return {
     fetchSubscription: (purchaseToken) =>
-      runStoreRequest(REQUEST_NAME, () => fetchSubscription(purchaseToken)),
+      callService('App Store subscription request', () => fetchSubscription(purchaseToken)),
     parseNotification,
   };
 }
@@ -80,7 +80,7 @@ function parseStatusItem(statusItem, bundleId) {
       ? renewal.gracePeriodExpiresDate
       : (transaction.revocationDate ?? transaction.expiresDate);
   if (!state || !Number.isFinite(expiresAt)) {
-    throw createStoreError(`${REQUEST_NAME} returned an unknown status or no expiry date`);
+    throw createServiceError('the response has an unknown status or no expiry date');
   }
   return {
     purchaseToken: statusItem.originalTransactionId,

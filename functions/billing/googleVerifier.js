@@ -1,14 +1,14 @@
 import { SignJWT, importPKCS8 } from 'jose';
 import { PRODUCT_IDS } from '../../core/plan/products.js';
 import {
-  STORE_TIMEOUT_MS,
-  createStoreError,
+  callService,
+  createServiceError,
+  fetchJson,
   requireSuccess,
-  runStoreRequest,
-} from './storeRequest.js';
+  sendRequest,
+} from '../http/httpClient.js';
 
-const QUERY_NAME = 'Google Play subscription request';
-const ACKNOWLEDGEMENT_NAME = 'Google Play acknowledgement';
+const DEFAULT_TIMEOUT_MS = 8000;
 const OAUTH_SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
 const PURCHASE_TOKEN_PATTERN = /^\w[\w.-]*$/;
 const UNKNOWN_TOKEN_STATUSES = [400, 404, 410];
@@ -28,7 +28,7 @@ const STATES_BY_SUBSCRIPTION_STATE = {
 /** A client of the Google Play Developer API, authenticated as a service account. */
 export function createGoogleVerifier(options) {
   const { apiUrl, tokenUrl, packageName, clientEmail, privateKey } = options;
-  const { timeoutMs = STORE_TIMEOUT_MS } = options;
+  const { timeoutMs = DEFAULT_TIMEOUT_MS } = options;
 
   async function fetchAccessToken() {
     const assertion = await new SignJWT({ scope: OAUTH_SCOPE })
@@ -38,25 +38,27 @@ export function createGoogleVerifier(options) {
       .setIssuedAt()
       .setExpirationTime('5m')
       .sign(await importPKCS8(privateKey, 'RS256'));
-    const response = await fetch(tokenUrl, {
+    const response = await fetchJson(tokenUrl, {
       method: 'POST',
       body: new URLSearchParams({
         grant_type: 'urn:ietf:params:oauth:grant-type:jwt-bearer',
         assertion,
       }),
-      signal: AbortSignal.timeout(timeoutMs),
+      timeoutMs,
     });
-    requireSuccess(response, 'Google access token request');
-    return (await response.json()).access_token;
+    return response.access_token;
   }
 
   async function requestPurchases(path, requestOptions) {
-    const accessToken = await fetchAccessToken();
-    return fetch(`${apiUrl}/androidpublisher/v3/applications/${packageName}/purchases/${path}`, {
-      ...requestOptions,
-      headers: { authorization: `Bearer ${accessToken}`, 'content-type': 'application/json' },
-      signal: AbortSignal.timeout(timeoutMs),
-    });
+    const accessToken = await callService('access token request', fetchAccessToken);
+    return sendRequest(
+      `${apiUrl}/androidpublisher/v3/applications/${packageName}/purchases/${path}`,
+      {
+        ...requestOptions,
+        headers: { authorization: `Bearer ${accessToken}`, 'content-type': 'application/json' },
+        timeoutMs,
+      },
+    );
   }
 
   async function fetchSubscription(purchaseToken) {
@@ -67,21 +69,20 @@ export function createGoogleVerifier(options) {
     if (UNKNOWN_TOKEN_STATUSES.includes(response.status)) {
       return null;
     }
-    requireSuccess(response, QUERY_NAME);
+    requireSuccess(response);
     return parseSubscription(await response.json(), purchaseToken);
   }
 
   async function acknowledgePurchase({ productId, purchaseToken }) {
     const path = `subscriptions/${productId}/tokens/${purchaseToken}:acknowledge`;
-    const response = await requestPurchases(path, { method: 'POST', body: '{}' });
-    requireSuccess(response, ACKNOWLEDGEMENT_NAME);
+    requireSuccess(await requestPurchases(path, { method: 'POST', body: '{}' }));
   }
 
   return {
     fetchSubscription: (purchaseToken) =>
-      runStoreRequest(QUERY_NAME, () => fetchSubscription(purchaseToken)),
+      callService('Google Play subscription request', () => fetchSubscription(purchaseToken)),
     acknowledgePurchase: (subscription) =>
-      runStoreRequest(ACKNOWLEDGEMENT_NAME, () => acknowledgePurchase(subscription)),
+      callService('Google Play acknowledgement', () => acknowledgePurchase(subscription)),
     parseNotification,
   };
 }
@@ -96,7 +97,7 @@ function parseSubscription(body, purchaseToken) {
   const expiresAt = wasNeverPaid ? null : Date.parse(lineItem.expiryTime) || null;
   const isPaid = state === 'active' || state === 'gracePeriod';
   if (!state || (isPaid && expiresAt === null)) {
-    throw createStoreError(`${QUERY_NAME} returned an unknown subscriptionState or no expiryTime`);
+    throw createServiceError('the response has an unknown subscriptionState or no expiryTime');
   }
   // A resubscription made in the Play Store has only the expired subscription's identifiers.
   const { expiredExternalAccountIdentifiers, expiredPurchaseToken } =

@@ -32,7 +32,7 @@ export function createPushGateway(context, relay) {
         await Promise.all(
           deliveries.map(({ device }) => recordDelivery(context, device, message.id)),
         );
-        throw new Error(`push relay: ${failure.error.message}`);
+        throw failure.error;
       }
     },
   };

@@ -1,5 +1,5 @@
 import { ANDROID_CHANNEL_ID } from '../../core/notifications/notification.js';
-import { fetchJson } from '../http/fetchJson.js';
+import { callService, createServiceError, fetchJson } from '../http/httpClient.js';
 
 const DEFAULT_TIMEOUT_MS = 10_000;
 
@@ -18,16 +18,20 @@ export function createPushRelay({ url, bundleId, authorization, timeoutMs = DEFA
       timeoutMs,
     });
     if (response?.success !== 'ok') {
-      throw new Error('the response lacks success: "ok"');
+      throw createServiceError('the response lacks success: "ok"');
     }
     const failure = response.logs?.find(({ type }) => type === 'failed-push');
     if (failure && !UNREGISTERED_TOKEN_PATTERN.test(failure.error)) {
-      throw new Error(`the response has a failed-push entry for platform ${device.platform}`);
+      throw createServiceError(
+        `the response has a failed-push entry for platform ${device.platform}`,
+      );
     }
     return failure ? 'unregistered' : 'sent';
   }
 
-  return { postMessage };
+  return {
+    postMessage: (device, message) => callService('push relay', () => postMessage(device, message)),
+  };
 }
 
 // `collapse_id` and `tag` make a repeated send replace the first one in the system tray.

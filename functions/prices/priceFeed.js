@@ -1,6 +1,7 @@
 import { isValidQuote } from '../../core/prices/acceptQuotes.js';
 import { SERIES_NAMES } from '../../core/prices/quotes.js';
-import { fetchJson } from '../http/fetchJson.js';
+import { callService, createServiceError, fetchJson } from '../http/httpClient.js';
+import { parseJsonSetting } from '../settings.js';
 
 // Six sequential requests that all time out still leave half of the job's minute.
 const DEFAULT_TIMEOUT_MS = 5000;
@@ -13,21 +14,25 @@ const MAX_EPOCH_SECONDS = 1e11;
  * `{ [seriesName]: { url, headers?, valuePath, timePath, isInverted? } }`.
  */
 export function createPriceFeed({ sources, clock, timeoutMs = DEFAULT_TIMEOUT_MS }) {
+  async function fetchQuote(seriesName, source, responsesByUrl) {
+    requireValidSource(seriesName, source);
+    if (!responsesByUrl.has(source.url)) {
+      responsesByUrl.set(source.url, fetchJson(source.url, { headers: source.headers, timeoutMs }));
+    }
+    return readQuote(await responsesByUrl.get(source.url), source, clock.now());
+  }
+
   /** Resolves to `{ quotes, errors }`, with one error for each series that failed. */
   async function fetchQuotes() {
     const result = { quotes: {}, errors: [] };
     const responsesByUrl = new Map();
     for (const [seriesName, source] of Object.entries(parseSources(sources))) {
       try {
-        requireValidSource(seriesName, source);
-        if (!responsesByUrl.has(source.url)) {
-          const response = fetchJson(source.url, { headers: source.headers, timeoutMs });
-          responsesByUrl.set(source.url, response);
-        }
-        const body = await responsesByUrl.get(source.url);
-        result.quotes[seriesName] = readQuote(body, source, clock.now());
+        result.quotes[seriesName] = await callService(`price series ${seriesName}`, () =>
+          fetchQuote(seriesName, source, responsesByUrl),
+        );
       } catch (error) {
-        result.errors.push(new Error(`price series ${seriesName}: ${error.message}`));
+        result.errors.push(error);
       }
     }
     return result;
@@ -40,29 +45,24 @@ function parseSources(sources) {
   if (!sources) {
     throw new Error('PRICE_FEED is not set');
   }
-  try {
-    return typeof sources === 'string' ? JSON.parse(sources) : sources;
-  } catch {
-    // The parser's own message quotes its input, which may hold an API key.
-    throw new Error('PRICE_FEED is not valid JSON');
-  }
+  return typeof sources === 'string' ? parseJsonSetting('PRICE_FEED', sources) : sources;
 }
 
 function requireValidSource(seriesName, source) {
   if (!SERIES_NAMES.includes(seriesName)) {
-    throw new Error(`the name must be one of ${SERIES_NAMES.join(', ')}`);
+    throw createServiceError(`the name must be one of ${SERIES_NAMES.join(', ')}`);
   }
   const invalidKey = ['url', 'valuePath', 'timePath'].find(
     (key) => typeof source?.[key] !== 'string',
   );
   if (invalidKey) {
-    throw new Error(`${invalidKey} must be a string`);
+    throw createServiceError(`${invalidKey} must be a string`);
   }
 }
 
 function readQuote(body, { valuePath, timePath, isInverted }, nowMs) {
   if (body?.success === false) {
-    throw new Error('the response has success: false');
+    throw createServiceError('the response has success: false');
   }
   const value = parseNumber(readPath(body, valuePath));
   const quote = {
@@ -70,7 +70,7 @@ function readQuote(body, { valuePath, timePath, isInverted }, nowMs) {
     quotedAt: parseTime(readPath(body, timePath)),
   };
   if (!isValidQuote(quote, nowMs)) {
-    throw new Error(
+    throw createServiceError(
       `${valuePath} must be a positive number and ${timePath} a past time; ` +
         `read ${value} and ${quote.quotedAt}`,
     );

@@ -70,6 +70,14 @@ test("sends a source's headers to its URL only", async () => {
   expect(server.requests.map(({ headers }) => headers['x-api-key'])).toEqual(['secret', undefined]);
 });
 
+test("does not send a source's headers to a redirect target", async () => {
+  goldResponse = { status: 302, headers: { location: '/other' } };
+
+  await fetchQuotes();
+
+  expect(server.requests.map(({ path }) => path)).not.toContain('/other');
+});
+
 test.each([
   ['an HTTP error', { status: 429, body: 'secret' }],
   ['an empty body', { body: '' }],
