@@ -2,7 +2,8 @@ import { MARKETS, calculateRearmThreshold } from '../../core/alerts/alertPrices.
 import { buildAlertContent } from '../../core/notifications/notification.js';
 import { getPlan, hasEntitlement } from '../../core/plan/plan.js';
 import { commitUnlessConflict, updateIfUnchanged } from '../jobs/conditionalWrites.js';
-import { forEachMatch, getOwnerId, settleAll } from '../jobs/queryPages.js';
+import { settleAll } from '../jobs/failureIsolation.js';
+import { forEachMatch, getOwnerId } from '../jobs/queryPages.js';
 import { addNotification } from '../notifications/notificationStore.js';
 import { readActiveAccount } from '../notifications/recipient.js';
 

@@ -9,7 +9,8 @@ import {
 import { buildProfitContent } from '../../core/notifications/notification.js';
 import { getMetalPrice, isStaleQuote } from '../../core/prices/quotes.js';
 import { commitUnlessConflict, updateIfUnchanged } from '../jobs/conditionalWrites.js';
-import { forEachOwner, getOwnerId, settleAll } from '../jobs/queryPages.js';
+import { settleAll } from '../jobs/failureIsolation.js';
+import { forEachOwner, getOwnerId } from '../jobs/queryPages.js';
 import { addNotification } from '../notifications/notificationStore.js';
 import { readSettings } from '../notifications/recipient.js';
 

@@ -1,3 +1,5 @@
+import { forEachInSequence, settleAll } from './failureIsolation.js';
+
 const PAGE_SIZE = 200;
 
 /** Yields the documents of `query` in pages, so that memory and concurrency stay bounded. */
@@ -10,24 +12,11 @@ async function* readPages(query) {
   }
 }
 
-/** Waits until all of `promises` have settled, then rejects with the first failure, if any. */
-export async function settleAll(promises) {
-  await Promise.allSettled(promises);
-  await Promise.all(promises);
-}
-
-/**
- * Calls the async `handleSnapshot` for each document of `query`. A failure is thrown only after the
- * last page, so that one user's document cannot block the others.
- */
-export async function forEachMatch(query, handleSnapshot) {
-  const errors = [];
-  for await (const snapshots of readPages(query)) {
-    await settleAll(snapshots.map(handleSnapshot)).catch((error) => errors.push(error));
-  }
-  if (errors.length > 0) {
-    throw errors[0];
-  }
+/** Calls the async `handleSnapshot` for each document of `query`, even after one call has failed. */
+export function forEachMatch(query, handleSnapshot) {
+  return forEachInSequence(readPages(query), (snapshots) =>
+    settleAll(snapshots.map(handleSnapshot)),
+  );
 }
 
 /** Calls `handleUser(userId)` once for each user who owns a document of `query`. */

@@ -1,4 +1,5 @@
 import { evaluateProfitStates } from '../alerts/evaluateProfitStates.js';
+import { forEachInSequence } from '../jobs/failureIsolation.js';
 import { deliverNotifications } from '../notifications/deliverNotifications.js';
 import { queueTrialReminders } from '../notifications/trialReminders.js';
 import { evaluatePendingTicks } from './evaluatePendingTicks.js';
@@ -17,12 +18,6 @@ const STEPS = [
  * `context` is `{ firestore, clock, priceFeed, pushGateway }`. Every step runs even if an earlier
  * one failed, so due notifications go out while the feed is down. The failures are thrown at the end.
  */
-export async function runPriceJob(context) {
-  const errors = [];
-  for (const runStep of STEPS) {
-    await runStep(context).catch((error) => errors.push(error));
-  }
-  if (errors.length > 0) {
-    throw new AggregateError(errors, errors.map(({ message }) => message).join('; '));
-  }
+export function runPriceJob(context) {
+  return forEachInSequence(STEPS, (runStep) => runStep(context));
 }
