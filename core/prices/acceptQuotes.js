@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '../dates/calendarDate.js';
+import { WEEKEND_DAY_INDEXES } from './quotes.js';
 
 const MAX_UNCONFIRMED_CHANGE = 0.2;
 
@@ -19,7 +20,7 @@ export function acceptQuotes({ fetchedQuotes, publishedQuotes, unconfirmedQuotes
   const result = { acceptedQuotes: {}, unconfirmedQuotes: { ...unconfirmedQuotes } };
   for (const [seriesName, quote] of Object.entries(fetchedQuotes)) {
     const publishedQuote = publishedQuotes[seriesName];
-    if (!isValidQuote(quote, nowMs) || (publishedQuote && !isNewerQuote(quote, publishedQuote))) {
+    if (!isValidQuote(quote, nowMs) || (publishedQuote && !isUpdate(quote, publishedQuote))) {
       continue;
     }
     const needsConfirmation = publishedQuote && isJump(publishedQuote, quote);
@@ -31,6 +32,14 @@ export function acceptQuotes({ fetchedQuotes, publishedQuotes, unconfirmedQuotes
     }
   }
   return result;
+}
+
+// Some sources repeat a closed market's last price with the current time. Publishing that would
+// label it live and fill the history with a flat line.
+function isUpdate(quote, publishedQuote) {
+  const isWeekend = WEEKEND_DAY_INDEXES.includes(new Date(quote.quotedAt).getUTCDay());
+  const isRepeatedClose = isWeekend && quote.value === publishedQuote.value;
+  return isNewerQuote(quote, publishedQuote) && !isRepeatedClose;
 }
 
 // A source that gives only a date can revise its value without changing `quotedAt`.

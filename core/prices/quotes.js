@@ -6,7 +6,9 @@ import { GRAMS_PER_TROY_OUNCE } from '../units/weight.js';
 
 export const METALS = ['gold', 'silver', 'platinum', 'palladium'];
 export const SERIES_NAMES = [...METALS, 'bitcoin', 'eurUsd'];
-export const STALE_AFTER_MS = 15 * MINUTE_MS;
+export const WEEKEND_DAY_INDEXES = [0, 6];
+
+const STALE_AFTER_MS = 15 * MINUTE_MS;
 
 export function convertToEurPerGram(usdPerOz, eurUsd) {
   return usdPerOz / GRAMS_PER_TROY_OUNCE / eurUsd;
@@ -38,6 +40,6 @@ export function getQuoteStatus({ quotedAt, nowMs, isOnline }) {
   if (!isStaleQuote(quotedAt, nowMs)) {
     return 'live';
   }
-  const isWeekend = [0, 6].includes(new Date(nowMs).getDay());
+  const isWeekend = WEEKEND_DAY_INDEXES.includes(new Date(nowMs).getDay());
   return isWeekend ? 'marketClosed' : 'stale';
 }

@@ -59,6 +59,18 @@ describe('acceptQuotes', () => {
     expect(listAcceptedValues([100, 101], [2, 1])).toEqual([100]);
   });
 
+  test("drops Friday's value when the source repeats it with a weekend time", () => {
+    const quoteTimes = ['2027-01-01T21:59Z', '2027-01-02T10:00Z', '2027-01-03T10:00Z'];
+
+    expect(listAcceptedValues([100, 100, 100], quoteTimes.map(Date.parse))).toEqual([100]);
+  });
+
+  test('accepts a new value on a weekend', () => {
+    const quoteTimes = ['2027-01-01T21:59Z', '2027-01-03T23:01Z'];
+
+    expect(listAcceptedValues([100, 101], quoteTimes.map(Date.parse))).toEqual([100, 101]);
+  });
+
   test('always publishes a value that is quoted twice in a row', () => {
     const price = fc.integer({ min: 1, max: 1000 });
 

@@ -10,7 +10,7 @@ import { createPriceJobDriver } from '../support/priceJob.js';
 import { setUpTestServer } from '../support/serverHooks.js';
 
 const server = setUpTestServer();
-const { runJob, runTicks } = createPriceJobDriver(server);
+const { pushTick, runJob, runJobAt, runTicks } = createPriceJobDriver(server);
 
 beforeEach(() => {
   Object.assign(server.context.clock, createFakeClock(NOW_MS));
@@ -76,6 +76,23 @@ test("the daily history holds each day's last price", async () => {
     { date: TODAY, eurPerGram: expect.closeTo(101) },
     { date: '2027-01-09', eurPerGram: expect.closeTo(102) },
   ]);
+});
+
+test('a feed that repeats an old quote adds nothing to the history', async () => {
+  await runTicks(100);
+  const previousBuckets = await server.readCollection(PRICE_HISTORY_COLLECTION);
+
+  await runJobAt(NOW_MS + 3 * DAY_MS);
+
+  expect(await server.readCollection(PRICE_HISTORY_COLLECTION)).toEqual(previousBuckets);
+});
+
+test('a delayed quote is stored under its own date', async () => {
+  pushTick(100);
+
+  await runJobAt(NOW_MS + DAY_MS);
+
+  expect(await readGoldPoints('daily')).toMatchObject([{ date: TODAY }]);
 });
 
 test('the intraday history holds the last price of each five minutes', async () => {
