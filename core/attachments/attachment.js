@@ -26,6 +26,10 @@ export function isPdf({ mime }) {
   return mime === PDF_MIME_TYPE;
 }
 
+export function isDraft({ uploadStatus }) {
+  return uploadStatus === 'draft';
+}
+
 /** Returns the kind of the document that proves where an item of `origin` came from. */
 export function getDocumentKind(origin) {
   return origin === 'purchase' ? 'invoice' : 'origin_doc';

@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { isDraft } from '../../core/attachments/attachment.js';
 import { buildDocument, groupItemsByAttachmentId } from '../../core/attachments/documents.js';
 import { compareAscending } from '../../core/sorting/compare.js';
 import { createSelector } from './createSelector.js';
@@ -7,8 +8,8 @@ import { sessionEnded } from './sessionSlice.js';
 
 /**
  * The attachments that are only on this device, by id. Each has the fields of an attachment record,
- * an `uploadStatus` of 'queued', 'uploading' or 'rejected', and the `uploadError` of a rejection.
- * One that no item refers to is a draft: it is neither listed nor uploaded.
+ * an `uploadStatus` of 'draft', 'queued', 'uploading' or 'rejected', and the `uploadError` of a
+ * rejection. A draft belongs to an unsaved form, and is neither listed nor uploaded.
  */
 const attachmentsSlice = createSlice({
   name: 'attachments',
@@ -16,7 +17,7 @@ const attachmentsSlice = createSlice({
   reducers: {
     uploadsAdded(state, { payload: uploads }) {
       for (const upload of uploads) {
-        state[upload.id] ??= { ...upload, uploadStatus: 'queued', uploadError: null };
+        state[upload.id] ??= upload;
       }
     },
     uploadStatusChanged(state, { payload: { id, uploadStatus, uploadError = null } }) {
@@ -37,15 +38,18 @@ export const { uploadsAdded, uploadStatusChanged, uploadRemoved } = attachmentsS
 export const selectUploadsById = (state) => state.attachments;
 export const selectAttachmentsById = (state) => state.replica.attachments;
 
-const selectItemsByAttachmentId = createSelector([selectItems], groupItemsByAttachmentId);
+export const selectItemsByAttachmentId = createSelector([selectItems], groupItemsByAttachmentId);
 
-export const selectPendingUploads = createSelector(
-  [selectUploadsById, selectItemsByAttachmentId],
-  (uploadsById, itemsByAttachmentId) =>
-    Object.values(uploadsById).filter(({ id }) => itemsByAttachmentId.has(id)),
-);
+/** Returns a draft that a saved item refers to, if there is one. */
+export function selectReferencedDraft(state) {
+  return Object.values(selectUploadsById(state)).find(
+    (upload) => isDraft(upload) && selectItemsByAttachmentId(state).has(upload.id),
+  );
+}
 
-export const selectPendingUploadCount = (state) => selectPendingUploads(state).length;
+export function selectPendingUploadCount(state) {
+  return Object.values(selectUploadsById(state)).filter((upload) => !isDraft(upload)).length;
+}
 
 /** A Map of every document, drafts included. */
 export const selectDocumentsById = createSelector(
@@ -62,6 +66,6 @@ export const selectDocumentsById = createSelector(
 /** Every document but the drafts, latest first. */
 export const selectDocuments = createSelector([selectDocumentsById], (documentsById) =>
   [...documentsById.values()]
-    .filter(({ uploadStatus, items }) => !uploadStatus || items.length > 0)
+    .filter((document) => !isDraft(document))
     .sort((left, right) => compareAscending(right.date, left.date)),
 );

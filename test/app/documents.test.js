@@ -171,6 +171,17 @@ describe('the gallery', () => {
       await screen.findByRole('progressbar', { name: 'Preparing the ZIP: 1 of 2' }),
     ).toBeOnTheScreen();
   });
+
+  test('cancelling the ZIP does not wait for the current download', async () => {
+    const attachmentFiles = { ...PORTFOLIO.attachmentFiles, 'photo-1': null };
+    await renderRoute('Documents', { isAllSelected: true }, { attachmentFiles });
+    await pressButton('Share as ZIP');
+    await screen.findByText('Preparing the ZIP: 1 of 2');
+
+    await pressButton('Cancel');
+
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Share as ZIP' })).toBeEnabled());
+  });
 });
 
 describe('the viewer', () => {

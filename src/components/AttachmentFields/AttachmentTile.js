@@ -82,7 +82,7 @@ function FileSummary({ kind, document }) {
       return t('documents.missing.short');
     }
     const { status, format } = getTexts(document);
-    return status && document.items.length > 0 ? status : format;
+    return status ?? format;
   }
 
   return (

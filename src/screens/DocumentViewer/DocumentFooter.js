@@ -13,14 +13,12 @@ export function DocumentFooter({ document }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { shareDocument } = useDocumentActions();
-  const { subject, format } = useDocumentTexts()(document);
+  const { subject, format, status } = useDocumentTexts()(document);
   const sharing = useAsyncAction(() => shareDocument(document));
   const details = [document.items[0]?.seller, formatDate(document.date), format];
   return (
     <>
-      {Boolean(document.uploadStatus) && document.items.length > 0 && (
-        <UploadBanner document={document} />
-      )}
+      {status !== null && <UploadBanner document={document} status={status} />}
       <Row gap="md">
         <Column isFlexible>
           <AppText variant="row" numberOfLines={2}>
@@ -41,11 +39,10 @@ export function DocumentFooter({ document }) {
   );
 }
 
-function UploadBanner({ document }) {
+function UploadBanner({ document, status }) {
   const { t } = useTranslation();
   const getErrorText = useErrorText();
   const { retryUpload } = useDocumentActions();
-  const { status } = useDocumentTexts()(document);
   if (document.uploadStatus !== 'rejected') {
     return (
       <Banner

@@ -11,7 +11,7 @@ import {
 import { deletePendingUpload } from './pendingUploads.js';
 
 /** Resolves to a file's bytes, from the device if it has them and otherwise from the server. */
-export async function loadAttachmentFile(services, target, { shouldCache = true } = {}) {
+export async function loadAttachmentFile(services, target, { shouldCache = true, signal } = {}) {
   const { attachmentId, variant } = target;
   const userId = selectUserId(services.store.getState());
   for (const getDirectory of [getUploadDirectory, getCacheDirectory]) {
@@ -21,7 +21,7 @@ export async function loadAttachmentFile(services, target, { shouldCache = true 
       return localBytes;
     }
   }
-  const bytes = await services.backend.files.downloadFile(target);
+  const bytes = await services.backend.files.downloadFile(target, { signal });
   if (shouldCache) {
     cacheAttachmentFile(services, { userId, ...target }, bytes);
   }

@@ -1,24 +1,34 @@
-import { groupItemsByAttachmentId } from '../../../core/attachments/documents.js';
-import { selectAttachmentsById, uploadsAdded } from '../../store/attachmentsSlice.js';
-import { selectPendingMutations, selectRejectedMutations } from '../../store/mutationsSlice.js';
+import { isDraft } from '../../../core/attachments/attachment.js';
+import {
+  selectAttachmentsById,
+  selectItemsByAttachmentId,
+  selectReferencedDraft,
+  uploadsAdded,
+} from '../../store/attachmentsSlice.js';
 import { observeStore, runWhileSelected } from '../../store/observeStore.js';
-import { selectItems } from '../../store/portfolioSelectors.js';
 import { selectIsPortfolioLoaded } from '../../store/replicaSlice.js';
 import { combineStopFunctions } from '../async/combineStopFunctions.js';
 import { deleteLocalFiles, getCacheDirectory } from './localFiles.js';
-import { deletePendingUpload, loadPendingUploads } from './pendingUploads.js';
+import { deletePendingUpload, enqueueDraft, loadPendingUploads } from './pendingUploads.js';
 import { startUploadWorker } from './uploadWorker.js';
 
-/** Keeps the user's files on this device and on the server in step. Returns the stop function. */
+/** Synchronizes the user's files between this device and the server. Returns the stop function. */
 export function startAttachmentUploads(services, userId) {
   return combineStopFunctions([
     startUploadWorker(services, userId),
+    startDraftEnqueuing(services),
     startUploadRecovery(services, userId),
     startCacheEviction(services, userId),
   ]);
 }
 
-/** Queues the uploads of earlier launches, and deletes the drafts of their discarded forms. */
+function startDraftEnqueuing(services) {
+  return runWhileSelected(services.store, selectReferencedDraft, (draft) => {
+    enqueueDraft(services, draft).catch(services.reportError);
+  });
+}
+
+/** Restores the uploads of earlier launches, and deletes the drafts of their discarded forms. */
 function startUploadRecovery(services, userId) {
   const { store, reportError } = services;
   let stopDraftCleanup = null;
@@ -30,7 +40,7 @@ function startUploadRecovery(services, userId) {
     }
     store.dispatch(uploadsAdded(uploads));
     stopDraftCleanup = runWhileSelected(store, selectIsPortfolioLoaded, () => {
-      deleteDrafts(services, uploads).catch(reportError);
+      deleteUnreferencedDrafts(services, uploads).catch(reportError);
     });
   }
 
@@ -41,16 +51,12 @@ function startUploadRecovery(services, userId) {
   };
 }
 
-/** A file that only a rejected mutation refers to is kept, because the user can retry that mutation. */
-async function deleteDrafts(services, uploads) {
-  const state = services.store.getState();
-  const unsyncedFields = [
-    ...selectPendingMutations(state),
-    ...selectRejectedMutations(state),
-  ].flatMap(({ payload }) => payload?.rows ?? payload?.fields ?? []);
-  const referencesById = groupItemsByAttachmentId([...selectItems(state), ...unsyncedFields]);
-  for (const draft of uploads.filter(({ id }) => !referencesById.has(id))) {
-    await deletePendingUpload(services, draft);
+async function deleteUnreferencedDrafts(services, uploads) {
+  const itemsByAttachmentId = selectItemsByAttachmentId(services.store.getState());
+  for (const upload of uploads) {
+    if (isDraft(upload) && !itemsByAttachmentId.has(upload.id)) {
+      await deletePendingUpload(services, upload);
+    }
   }
 }
 

@@ -1,5 +1,5 @@
 // A pending upload is one encrypted key-value entry and a directory of encrypted files.
-import { uploadRemoved } from '../../store/attachmentsSlice.js';
+import { uploadRemoved, uploadStatusChanged } from '../../store/attachmentsSlice.js';
 import { readEncryptedValue, writeEncryptedValue } from '../storage/encryptedStorage.js';
 import {
   deleteLocalFiles,
@@ -23,6 +23,13 @@ export async function savePendingUpload(services, upload, bytesByVariant) {
   for (const [variant, bytes] of Object.entries(bytesByVariant)) {
     await writeLocalFile(services, getUploadDirectory(userId, id), variant, bytes);
   }
+}
+
+/** From here on the file is kept and uploaded, whatever happens to the item that refers to it. */
+export function enqueueDraft(services, draft) {
+  const upload = { ...draft, uploadStatus: 'queued' };
+  services.store.dispatch(uploadStatusChanged(upload));
+  return writeEncryptedValue(services, getEntryKey(upload.userId, upload.id), upload);
 }
 
 /** An unreadable entry is reported and skipped, so that it cannot block the others. */

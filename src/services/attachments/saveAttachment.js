@@ -17,7 +17,7 @@ const ORIGINAL_ENCODING = { maxDimension: 2400, quality: 0.8 };
 const THUMBNAIL_ENCODING = { maxDimension: 560, quality: 0.7 };
 
 /**
- * Keeps a file on the device and resolves to its attachment id. The upload starts once an item
+ * Saves a file as a draft and resolves to its attachment id. The upload starts once an item
  * refers to that id. An image is shrunk and re-encoded, which drops its GPS position.
  */
 export async function saveAttachment(services, { kind, name, mimeType, bytes }) {
@@ -30,13 +30,13 @@ export async function saveAttachment(services, { kind, name, mimeType, bytes }) 
   if (String.fromCharCode(...bytes.subarray(0, PDF_SIGNATURE.length)) !== PDF_SIGNATURE) {
     throw new AppError('attachmentContentMismatch', `bytes do not start with ${PDF_SIGNATURE}`);
   }
-  return addUpload(services, { kind, name, mime: PDF_MIME_TYPE }, { original: bytes });
+  return addDraft(services, { kind, name, mime: PDF_MIME_TYPE }, { original: bytes });
 }
 
 /** Like saveAttachment, for the temporary image file at `uri`, which it deletes. */
 export async function saveImageAttachment(services, { kind, name, uri }) {
   const bytesByVariant = await encodeVariants(services, uri);
-  return addUpload(services, { kind, name, mime: JPEG_MIME_TYPE }, bytesByVariant);
+  return addDraft(services, { kind, name, mime: JPEG_MIME_TYPE }, bytesByVariant);
 }
 
 async function encodeVariants({ images, fileSystem }, uri) {
@@ -52,7 +52,7 @@ async function encodeVariants({ images, fileSystem }, uri) {
   }
 }
 
-async function addUpload(services, { kind, name, mime }, bytesByVariant) {
+async function addDraft(services, { kind, name, mime }, bytesByVariant) {
   const { store, clock, createId } = services;
   const sizeBytes = bytesByVariant.original.length;
   requireAllowedSize(sizeBytes, 'original');
@@ -65,6 +65,7 @@ async function addUpload(services, { kind, name, mime }, bytesByVariant) {
     sizeBytes,
     hasThumbnail: 'thumbnail' in bytesByVariant,
     createdAt: clock.now(),
+    uploadStatus: 'draft',
   };
   await savePendingUpload(services, upload, bytesByVariant).catch(throwStorageFailure);
   store.dispatch(uploadsAdded([upload]));

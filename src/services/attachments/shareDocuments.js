@@ -52,32 +52,32 @@ export async function shareDocumentZip(services, documents, { onProgress, signal
     await writeZip(services, documents, { uri, onProgress, signal });
   } catch (error) {
     await fileSystem.deleteFile(uri);
+    if (signal.aborted) {
+      return;
+    }
     throw error instanceof AppError
       ? error
       : new AppError('storageFailed', `writing the ZIP failed: ${error.message}`);
   }
-  if (signal.aborted) {
-    await fileSystem.deleteFile(uri);
-  } else {
-    await sharing.shareFile({ uri, mimeType: 'application/zip' });
-  }
+  await sharing.shareFile({ uri, mimeType: 'application/zip' });
 }
 
 async function writeZip(services, documents, { uri, onProgress, signal }) {
   const writer = await createZipWriter(services.fileSystem, uri);
   for (const [index, fileName] of buildFileNames(documents, services.i18n.t).entries()) {
-    await writer.addFile(fileName, await loadZipEntry(services, documents[index], fileName));
+    const bytes = await loadZipEntry(services, documents[index], { fileName, signal });
+    await writer.addFile(fileName, bytes);
     if (signal.aborted) {
-      return;
+      throw new AppError('cancelled', 'signal was aborted');
     }
     onProgress(index + 1);
   }
   await writer.finishArchive();
 }
 
-async function loadZipEntry(services, document, fileName) {
+async function loadZipEntry(services, document, { fileName, signal }) {
   try {
-    return await loadOriginal(services, document, { shouldCache: false });
+    return await loadOriginal(services, document, { shouldCache: false, signal });
   } catch (error) {
     throw error.code === 'notFound'
       ? new AppError('zipFileMissing', error.message, { fileName })

@@ -1,8 +1,6 @@
-import { FILE_VARIANTS } from '../../../core/attachments/attachment.js';
 import { AppError } from '../../../core/errors/appError.js';
 import {
   selectAttachmentsById,
-  selectPendingUploads,
   selectUploadsById,
   uploadStatusChanged,
 } from '../../store/attachmentsSlice.js';
@@ -14,19 +12,21 @@ import { cacheAttachmentFile } from './attachmentFiles.js';
 import { getUploadDirectory, readLocalFile } from './localFiles.js';
 import { deletePendingUpload } from './pendingUploads.js';
 
-// Sending the same file again would give the same result. Any other failure is retried.
+// These wait for the user or the next launch. Any other failure is retried with backoff.
 const REJECTION_CODES = [
   'attachmentContentMismatch',
   'attachmentTypeUnsupported',
   'attachmentUnreadable',
   'fileTooLarge',
   'invalidArgument',
+  'quotaExceeded',
 ];
 
 function selectNextUploadId(state) {
-  return selectIsOnline(state)
-    ? selectPendingUploads(state).find((upload) => upload.uploadStatus !== 'rejected')?.id
-    : undefined;
+  const upload = Object.values(selectUploadsById(state)).find(({ uploadStatus }) =>
+    ['queued', 'uploading'].includes(uploadStatus),
+  );
+  return upload && selectIsOnline(state) ? upload.id : null;
 }
 
 /** Uploads the pending attachments one at a time while online. Returns the stop function. */
@@ -38,9 +38,8 @@ export function startUploadWorker(services, userId) {
 
   async function sendUpload(upload) {
     let attachment;
-    for (const variant of upload.hasThumbnail ? FILE_VARIANTS : ['original']) {
+    for (const [variant, bytes] of Object.entries(await readUploadFiles(services, upload))) {
       const target = { attachmentId: upload.id, variant };
-      const bytes = await readUploadFile(services, upload, variant);
       if (isStopped) {
         return;
       }
@@ -88,6 +87,13 @@ export function startUploadWorker(services, userId) {
     retryTimer.reset();
     unsubscribe();
   };
+}
+
+async function readUploadFiles(services, upload) {
+  const original = await readUploadFile(services, upload, 'original');
+  return upload.hasThumbnail
+    ? { original, thumbnail: await readUploadFile(services, upload, 'thumbnail') }
+    : { original };
 }
 
 async function readUploadFile(services, { userId, id }, variant) {

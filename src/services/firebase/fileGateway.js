@@ -7,16 +7,15 @@ const TRANSFER_TIMEOUT_MS = 300_000;
 
 /** Transfers attachment files. `target` is `{ attachmentId, variant }`. */
 export function createFileGateway({ auth, getFunctionUrl }) {
-  async function sendRequest(target, { headers, ...options }, readBody) {
+  async function sendRequest(target, { headers, signal, ...options }, readBody) {
     const authorization = `Bearer ${await auth.getIdToken()}`;
     const url = `${getFunctionUrl('transferAttachment')}?${new URLSearchParams(target)}`;
-    const controller = new AbortController();
-    const timerId = setTimeout(() => controller.abort(), TRANSFER_TIMEOUT_MS);
+    const timeoutSignal = AbortSignal.timeout(TRANSFER_TIMEOUT_MS);
     try {
       const response = await fetch(url, {
         ...options,
         headers: { ...headers, authorization },
-        signal: controller.signal,
+        signal: signal ? AbortSignal.any([signal, timeoutSignal]) : timeoutSignal,
       });
       if (!response.ok) {
         throw await readError(response);
@@ -24,8 +23,6 @@ export function createFileGateway({ auth, getFunctionUrl }) {
       return await readBody?.(response);
     } catch (error) {
       throw error instanceof AppError ? error : new AppError('networkUnavailable', error.message);
-    } finally {
-      clearTimeout(timerId);
     }
   }
 
@@ -37,10 +34,19 @@ export function createFileGateway({ auth, getFunctionUrl }) {
       const options = { method: 'PUT', headers, body: bytes };
       return sendRequest(target, options, (response) => response.json());
     },
-    downloadFile: async (target) =>
-      new Uint8Array(await sendRequest(target, {}, (response) => response.arrayBuffer())),
+    downloadFile: (target, { signal } = {}) => sendRequest(target, { signal }, readBytes),
     deleteAttachment: (attachmentId) => sendRequest({ attachmentId }, { method: 'DELETE' }),
   };
+}
+
+/** On Android, Expo's fetch resolves to the bytes received so far if the connection drops. */
+async function readBytes(response) {
+  const bytes = new Uint8Array(await response.arrayBuffer());
+  const expectedLength = Number(response.headers.get('Content-Length'));
+  if (bytes.length < expectedLength) {
+    throw new AppError('networkUnavailable', `received ${bytes.length} of ${expectedLength} bytes`);
+  }
+  return bytes;
 }
 
 async function readError(response) {

@@ -28,11 +28,11 @@ export function createFakeFileGateway(records, { requireOnline, scenario }) {
       return attachment;
     },
 
-    async downloadFile({ attachmentId, variant }) {
+    async downloadFile({ attachmentId, variant }, { signal } = {}) {
       requireOnline();
       const base64 = attachmentFiles[attachmentId];
       if (base64 === null) {
-        return new Promise(() => {});
+        return new Promise((resolve, reject) => signal?.addEventListener('abort', reject));
       }
       const bytes = base64
         ? fromBase64(base64)

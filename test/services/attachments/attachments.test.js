@@ -4,6 +4,7 @@ import {
 } from '../../../src/services/attachments/attachmentFiles.js';
 import { loadPendingUploads } from '../../../src/services/attachments/pendingUploads.js';
 import { saveAttachment } from '../../../src/services/attachments/saveAttachment.js';
+import { addItem, deleteItem } from '../../../src/services/portfolio/portfolioActions.js';
 import { endSession } from '../../../src/services/session/session.js';
 import {
   selectDocuments,
@@ -13,8 +14,7 @@ import {
 import { selectPendingMutations } from '../../../src/store/mutationsSlice.js';
 import { selectItems } from '../../../src/store/portfolioSelectors.js';
 import { HEIC_FILE, JPEG_FILE, PDF_FILE, PNG_FILE } from '../../support/attachments.js';
-import { USER } from '../../support/builders.js';
-import { waitForState } from '../../support/waitForState.js';
+import { USER, buildItemFields } from '../../support/builders.js';
 import {
   addItemWithInvoice,
   listFileUris,
@@ -129,18 +129,20 @@ describe('a file added offline', () => {
     expect(listUploadedKeys()).toEqual([`${attachmentId}.original`]);
   });
 
-  test('survives a restart while its item is a rejected mutation', async () => {
+  test('stays in Documents when its item is deleted', async () => {
+    await deleteItem(device, device.select(selectItems)[0].id);
+
+    expect(device.select(selectDocuments)).toMatchObject([{ id: attachmentId, items: [] }]);
+  });
+
+  test('is uploaded after a restart although the mutation of its item was rejected', async () => {
     const [mutation] = device.select(selectPendingMutations);
     await device.mutationQueue.markAsRejected(mutation, 'itemLimitReached');
-    const draftId = await saveAttachment(device, { kind: 'invoice', ...PDF_FILE });
 
     await restartOnline();
-    await waitForState(
-      device.store,
-      ({ attachments }) => attachments[attachmentId] && !attachments[draftId],
-    );
+    await waitForUpload(device, attachmentId);
 
-    expect(Object.keys(device.select(selectUploadsById))).toEqual([attachmentId]);
+    expect(listUploadedKeys()).toEqual([`${attachmentId}.original`]);
   });
 
   test('can be deleted without the network', async () => {
@@ -158,14 +160,53 @@ describe('a file added offline', () => {
   });
 });
 
-describe('uploading', () => {
-  test('skips a file that no item refers to', async () => {
-    await saveAttachment(device, { kind: 'invoice', ...PDF_FILE });
+describe('a draft', () => {
+  let draftId;
 
+  beforeEach(async () => {
+    draftId = await saveAttachment(device, { kind: 'invoice', ...PDF_FILE });
+  });
+
+  test('is not uploaded', async () => {
     const attachmentId = await addItemWithInvoice(device);
     await waitForUpload(device, attachmentId);
 
     expect(listUploadedKeys()).toEqual([`${attachmentId}.original`]);
+  });
+
+  test('is deleted at the next launch', async () => {
+    await restartOnline();
+    await waitForUpload(device, await addItemWithInvoice(device));
+
+    expect(listFileUris(device, `/${draftId}/`)).toEqual([]);
+  });
+
+  test('is uploaded at the next launch if the app stopped just after saving its item', async () => {
+    device.stopUploads();
+    device.network.setOnline(false);
+    await addItem(device, buildItemFields({ documentId: draftId }));
+
+    await restartOnline();
+    await waitForUpload(device, draftId);
+
+    expect(listUploadedKeys()).toEqual([`${draftId}.original`]);
+  });
+});
+
+describe('uploading', () => {
+  test('deletes from the server an image that was deleted during its upload', async () => {
+    const { files } = device.backend;
+    const { uploadFile } = files;
+    jest.spyOn(files, 'uploadFile').mockImplementationOnce(async (...parameters) => {
+      await deleteDocument(device, device.select(selectDocuments)[0]);
+      return uploadFile(...parameters);
+    });
+
+    await addItemWithInvoice(device, JPEG_FILE);
+    const nextId = await addItemWithInvoice(device);
+    await waitForUpload(device, nextId);
+
+    expect(device.select(selectDocuments).map(({ id }) => id)).toEqual([nextId]);
   });
 
   test('retries after a temporary failure', async () => {
@@ -178,14 +219,17 @@ describe('uploading', () => {
     expect(device.backend.files.uploadFile).toHaveBeenCalledTimes(2);
   });
 
-  test('keeps a rejected file with its cause and goes on to the next', async () => {
-    jest.spyOn(device.backend.files, 'uploadFile').mockRejectedValueOnce({ code: 'fileTooLarge' });
+  test.each(['fileTooLarge', 'quotaExceeded'])(
+    'keeps a file rejected with %s and goes on to the next',
+    async (code) => {
+      jest.spyOn(device.backend.files, 'uploadFile').mockRejectedValueOnce({ code });
 
-    const rejectedId = await addItemWithInvoice(device);
-    await waitForUpload(device, await addItemWithInvoice(device));
+      const rejectedId = await addItemWithInvoice(device);
+      await waitForUpload(device, await addItemWithInvoice(device));
 
-    expect(device.select(selectUploadsById)[rejectedId].uploadError.code).toBe('fileTooLarge');
-  });
+      expect(device.select(selectUploadsById)[rejectedId].uploadError.code).toBe(code);
+    },
+  );
 
   test('keeps an uploaded file readable offline', async () => {
     const attachmentId = await addItemWithInvoice(device);

@@ -1,3 +1,4 @@
+import { unzipSync } from 'fflate';
 import JSZip from 'jszip';
 import { shareDocumentZip } from '../../../src/services/attachments/shareDocuments.js';
 import { selectDocuments } from '../../../src/store/attachmentsSlice.js';
@@ -39,6 +40,16 @@ test('the ZIP holds each file under a name that stays text', async () => {
     ['2024-03-14 Invoice - .._x.pdf', '%PDF ../x'],
     ['2024-03-14 Invoice - Città.pdf', '%PDF Città'],
   ]);
+});
+
+test('the ZIP opens in a library other than the one that wrote it', async () => {
+  await shareZip();
+
+  const contents = Object.values(unzipSync(device.sharing.sharedFiles[0].bytes));
+
+  expect(contents.map((bytes) => Buffer.from(bytes).toString())).toEqual(
+    ITEM_NAMES.map((name) => `%PDF ${name}`),
+  );
 });
 
 test('the ZIP grows on disk with each step of its progress', async () => {

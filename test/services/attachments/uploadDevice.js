@@ -14,9 +14,10 @@ import { waitForState } from '../../support/waitForState.js';
 export async function startUploadDevice(platform = createFakeBasePlatform()) {
   const { backend } = await createScenarioServices({}, platform);
   const device = startSyncDevice({ platform, backend, user: USER });
-  const stop = combineStopFunctions([startAttachmentUploads(device, USER.userId), device.stop]);
+  const stopUploads = startAttachmentUploads(device, USER.userId);
+  const stop = combineStopFunctions([stopUploads, device.stop]);
   await waitForLocalData(device);
-  return { ...device, platform, stop };
+  return { ...device, platform, stopUploads, stop };
 }
 
 /** Resolves to the attachment id. */
