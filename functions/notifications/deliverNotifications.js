@@ -2,6 +2,7 @@ import { getRecordPath } from '../../core/account/documentPaths.js';
 import { HOUR_MS, MINUTE_MS } from '../../core/dates/calendarDate.js';
 import { buildPushMessage } from '../../core/notifications/notificationText.js';
 import { findQuietWindowEnd } from '../../core/notifications/quietWindow.js';
+import { getPlan } from '../../core/plan/plan.js';
 import { commitUnlessConflict, updateIfUnchanged } from '../jobs/conditionalWrites.js';
 import { forEachMatch, forEachOwner } from '../jobs/queryPages.js';
 import { getUserNotifications } from './notificationStore.js';
@@ -41,7 +42,7 @@ async function deliverToUser(context, userId) {
     await Promise.all(dueNotifications.docs.map(({ ref }) => ref.delete()));
     return;
   }
-  const snapshots = await discardDeletedAlerts(context, userId, dueNotifications.docs);
+  const snapshots = await deleteObsoleteNotifications(context, account, dueNotifications.docs);
   if (snapshots.length === 0) {
     return;
   }
@@ -55,20 +56,26 @@ async function deliverToUser(context, userId) {
   }
 }
 
-/** Deletes the notifications of alerts that were deleted before delivery. Resolves to the others. */
-async function discardDeletedAlerts({ firestore }, userId, snapshots) {
+/** Resolves to the `snapshots` that remain. */
+async function deleteObsoleteNotifications(context, account, snapshots) {
   const remainingSnapshots = [];
   for (const snapshot of snapshots) {
-    const alertId = snapshot.get('details.alertId');
-    const alert =
-      alertId && (await firestore.doc(getRecordPath(userId, 'priceAlerts', alertId)).get());
-    if (alert && !alert.exists) {
+    if (await isObsolete(context, account, snapshot.data())) {
       await snapshot.ref.delete();
     } else {
       remainingSnapshots.push(snapshot);
     }
   }
   return remainingSnapshots;
+}
+
+/** Before a notification is delivered, its alert can be deleted or its trial replaced by Premium. */
+async function isObsolete({ firestore, clock }, account, { userId, kind, details }) {
+  if (kind === 'priceAlert') {
+    const alert = await firestore.doc(getRecordPath(userId, 'priceAlerts', details.alertId)).get();
+    return !alert.exists;
+  }
+  return kind === 'trialEnding' && getPlan(account, clock.now()) !== 'trial';
 }
 
 /**

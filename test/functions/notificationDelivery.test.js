@@ -188,6 +188,18 @@ describe('the trial reminder', () => {
     ]);
   });
 
+  test('is cancelled when the user subscribes while it is deferred', async () => {
+    const settings = { quietStart: '22:00', quietEnd: '07:00' };
+    const { userId } = await server.seedUser({ account: { trialEndsAt }, settings });
+    await runJobAt(trialEndsAt - 2 * DAY_MS);
+
+    const premiumEndsAt = trialEndsAt + 30 * DAY_MS;
+    await server.context.firestore.doc(getAccountPath(userId)).update({ premiumEndsAt });
+    await runJobAt(MORNING_MS + 5 * DAY_MS);
+
+    expect(getMessages()).toEqual([]);
+  });
+
   test('is not sent to a user who has subscribed', async () => {
     await server.seedUser({ plan: 'premium', account: { trialEndsAt } });
 
