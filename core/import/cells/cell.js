@@ -18,7 +18,9 @@ const BLANK_CELLS = new Set([
   'n/d',
   'N/D',
 ]);
-const NON_ASCII_PATTERN = /[^ -~]/;
+const IRREGULAR_TEXT_PATTERN = /[^ -~]| {2}/;
+// No valid name, number or date is this long, and the limit bounds each pattern's backtracking.
+const MAX_MATCHED_LENGTH = 500;
 
 export function isBlankCell(cell) {
   return BLANK_CELLS.has(cell);
@@ -38,8 +40,8 @@ export function getCellText(cell = '') {
 
 /** Returns the cell's text in lower case with plain letters, digits and spaces: "½" gives "1/2". */
 export function normalizeCell(cell) {
-  const text = getCellText(cell);
-  if (!NON_ASCII_PATTERN.test(text)) {
+  const text = getCellText(cell).slice(0, MAX_MATCHED_LENGTH);
+  if (!IRREGULAR_TEXT_PATTERN.test(text)) {
     return text.toLowerCase();
   }
   return normalizeText(text.replace(/[¼-¾⅐-⅞]/g, ' $& ').normalize('NFKC'))

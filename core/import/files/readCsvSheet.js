@@ -34,11 +34,11 @@ export function readCsvSheet(bytes) {
 function findHeaderDelimiter(text) {
   const parseFirstRows = (options) =>
     Papa.parse(text, { ...options, preview: HEADER_SEARCH_ROW_COUNT, fastMode: false });
-  const fieldCounts = DELIMITERS.map(
-    (delimiter) => findHeaderRow(parseFirstRows({ delimiter }).data)?.fieldCount ?? 0,
+  const scores = DELIMITERS.map(
+    (delimiter) => findHeaderRow(parseFirstRows({ delimiter }).data)?.score ?? 0,
   );
-  const maxFieldCount = Math.max(...fieldCounts);
-  return maxFieldCount > 0
-    ? DELIMITERS[fieldCounts.indexOf(maxFieldCount)]
+  const bestScore = Math.max(...scores);
+  return bestScore > 0
+    ? DELIMITERS[scores.indexOf(bestScore)]
     : parseFirstRows({ delimitersToGuess: DELIMITERS, skipEmptyLines: true }).meta.delimiter;
 }

@@ -34,7 +34,20 @@ function parseTextCell(cell) {
 
 function parsePriceCell(cell, column) {
   const amount = parseAmountCell(cell, column.decimalSeparator);
-  return amount && { ...amount, headerCurrency: column.currency };
+  if (!amount) {
+    return null;
+  }
+  const mayBeThousands =
+    amount.value < 1000 &&
+    !column.isFormatChosen &&
+    typeof cell === 'string' &&
+    /[.,]\d{3}(?!\d)/.test(cell);
+  return {
+    value: amount.value,
+    currency: amount.currency,
+    headerCurrency: column.currency,
+    mayBeThousands,
+  };
 }
 
 const TEXT = { parse: parseTextCell };

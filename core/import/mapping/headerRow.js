@@ -5,33 +5,37 @@ import { findHeaderRule, hasDates } from './headerRules.js';
 
 export const HEADER_SEARCH_ROW_COUNT = 50;
 
-const MIN_HEADER_FIELD_COUNT = 2;
+const MIN_HEADER_SCORE = 2;
+const ESSENTIAL_FIELDS = [['name', 'type'], ['purchaseDate'], ['unitPrice', 'totalPrice']];
 const MAX_HEADER_LENGTH = 80;
 const UNIT_PATTERN =
   /^(g|gr|grammi|grams|kg|ozt?|once|pz|pcs|n|nr|kt?|%|‰|[gdmay]+(\/[gdmay]+){2})\.?$/;
 
-/** Returns how many different fields the cells name. A row with many numbers names none. */
-export function countHeaderFields(cells) {
-  const headers = listFilledCells(cells).filter(
-    (cell) => typeof cell === 'string' && /[a-z€$]/i.test(cell),
+/**
+ * Rates a row as a header by how many fields it names. All rows that name the essential fields
+ * score the same, so the first table of a sheet wins. A row of data scores 0.
+ */
+export function scoreHeaderRow(cells) {
+  const filledCells = listFilledCells(cells);
+  const headers = filledCells.filter(
+    (cell) => typeof cell === 'string' && cell.length <= MAX_HEADER_LENGTH && !/^\W*\d/.test(cell),
   );
-  const valueCount = listFilledCells(cells).length - headers.length;
-  if (headers.length < MIN_HEADER_FIELD_COUNT || valueCount > headers.length / 2) {
+  const hasDateHeader = headers.some((header) => /^dat[ae]\b/i.test(header));
+  if (headers.length <= filledCells.length / 2 || (hasDates(filledCells) && !hasDateHeader)) {
     return 0;
   }
-  const fields = headers
-    .filter((header) => header.length <= MAX_HEADER_LENGTH)
-    .map((header) => findHeaderRule(header)?.field);
-  return new Set(fields.filter(Boolean)).size;
+  const fields = new Set(headers.map((header) => findHeaderRule(header)?.field).filter(Boolean));
+  const isComplete = ESSENTIAL_FIELDS.every((options) =>
+    options.some((field) => fields.has(field)),
+  );
+  return isComplete ? Infinity : fields.size;
 }
 
-/** Returns `{ rowIndex, fieldCount }` of the first row that names the most fields, or null. */
+/** Returns `{ rowIndex, score }` of the first row with the best score, or null. */
 export function findHeaderRow(rows) {
-  const fieldCounts = rows.slice(0, HEADER_SEARCH_ROW_COUNT).map(countHeaderFields);
-  const fieldCount = Math.max(0, ...fieldCounts);
-  const rowIndex = fieldCounts.indexOf(fieldCount);
-  const isDataRow = fieldCount === MIN_HEADER_FIELD_COUNT && hasDates(rows[rowIndex]);
-  return fieldCount >= MIN_HEADER_FIELD_COUNT && !isDataRow ? { rowIndex, fieldCount } : null;
+  const scores = rows.slice(0, HEADER_SEARCH_ROW_COUNT).map(scoreHeaderRow);
+  const score = Math.max(0, ...scores);
+  return score >= MIN_HEADER_SCORE ? { rowIndex: scores.indexOf(score), score } : null;
 }
 
 /** A row below the header such as ";pz;g;€". */

@@ -1,6 +1,7 @@
 import { AppError } from '../../errors/appError.js';
 import { isBlankCell, isBlankRow } from '../cells/cell.js';
 import { findCurrency } from '../cells/currency.js';
+import { mentionsGold, mentionsOtherMetal } from '../cells/keywords.js';
 import { findWeightUnit } from '../cells/weight.js';
 import { forEachInChunks } from '../forEachInChunks.js';
 import { findNamedPresets } from '../types/findNamedPresets.js';
@@ -15,13 +16,16 @@ const SAMPLE_COUNT = 30;
 const FEES_INCLUDED_PATTERN =
   /\b(incl|compres|con (spese|commissioni|spedizione)|with (fees|shipping))/i;
 
-/** Returns the sheet with data whose header names the most fields. */
+/** Returns the first sheet with data and the best header, unless it is named after another metal. */
 export function suggestSheet(sheets) {
-  const fieldCounts = sheets.map(({ rows }) => {
-    const { rowIndex = -1, fieldCount = 0 } = findHeaderRow(rows) ?? {};
-    return rows.slice(rowIndex + 1).every(isBlankRow) ? -1 : fieldCount;
+  const scores = sheets.map(({ name, rows }) => {
+    const { rowIndex = -1, score = 0 } = findHeaderRow(rows) ?? {};
+    if (rows.slice(rowIndex + 1).every(isBlankRow)) {
+      return -1;
+    }
+    return mentionsOtherMetal(name) && !mentionsGold(name) ? 0 : score;
   });
-  return sheets[fieldCounts.indexOf(Math.max(...fieldCounts))];
+  return sheets[scores.indexOf(Math.max(...scores))];
 }
 
 /**

@@ -1,5 +1,5 @@
 import { getCellText, isBlankCell, listFilledCells, normalizeCell } from '../cells/cell.js';
-import { countHeaderFields, isUnitsRow } from '../mapping/headerRow.js';
+import { scoreHeaderRow, isUnitsRow } from '../mapping/headerRow.js';
 import { findNamedPresets } from '../types/findNamedPresets.js';
 import { parseItemName } from '../types/parseItemName.js';
 
@@ -9,7 +9,7 @@ const PLURAL_PATTERN =
   /^\D*(sterline|marenghi|lingotti|lingottini|sovereigns|krugerrands|eagles|bars)\b\D*$/;
 // What a formula shows in a row that has no inputs yet: a zero amount or an error.
 const EMPTY_FORMULA_PATTERN = /^(€? ?0([.,]0+)? ?(€|EUR|%|g)?|#[A-Z].*)$/;
-const MIN_OTHER_HEADER_FIELD_COUNT = 3;
+const MIN_OTHER_HEADER_SCORE = 3;
 
 /**
  * Returns what a row below the header is: 'item', 'total', 'title', 'empty', 'header' (a repeat of
@@ -32,7 +32,7 @@ export function classifyRow(cells, values, { headerCells, isBelowLastItem }) {
     return 'header';
   }
   const hasNumbers = filledCells.some((cell) => /\d/.test(getCellText(cell)));
-  if (!hasNumbers && countHeaderFields(cells) >= MIN_OTHER_HEADER_FIELD_COUNT) {
+  if (!hasNumbers && scoreHeaderRow(cells) >= MIN_OTHER_HEADER_SCORE) {
     return 'otherHeader';
   }
   if (filledCells.length === 1 && isTitle(filledCells[0])) {

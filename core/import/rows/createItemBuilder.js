@@ -6,7 +6,7 @@ import { mentionsOtherMetal } from '../cells/keywords.js';
 import { memoize } from '../memoize.js';
 import { matchCustomType, matchItemType, matchPreset } from '../types/matchItemType.js';
 import { parseItemName } from '../types/parseItemName.js';
-import { resolvePrice } from './resolvePrice.js';
+import { findMisreadPrice, resolvePrice } from './resolvePrice.js';
 
 const TYPE_FIELDS = ['typeId', 'name', 'grossWeightGrams', 'purity', 'fineGoldGrams'];
 const PRICE_FIELDS = ['unitPrice', 'currencyUnitsPerEur'];
@@ -36,10 +36,11 @@ const SOVEREIGN_FACE_VALUES = [2, 5];
  */
 export function createItemBuilder({ defaults, today, dailyRows }) {
   const findUsdRate = createUsdRateFinder(dailyRows);
-  const describeName = memoize((text) => ({
-    ...parseItemName(text),
-    isOtherMetal: mentionsOtherMetal(text),
-  }));
+  const describeName = memoize((text) => {
+    const name = parseItemName(text);
+    const key = [name.weightGrams, name.sizeRatio, name.purity, name.year, ...name.words].join();
+    return Object.assign(name, { key, isOtherMetal: mentionsOtherMetal(text) });
+  });
   const matchType = memoize((cacheKey, { name, measures }) => matchItemType(name, measures));
 
   function resolveType(values, description, quantity) {
@@ -57,7 +58,7 @@ export function createItemBuilder({ defaults, today, dailyRows }) {
     const { grossWeightGrams, fineGoldGrams, purity } = measures;
     const weightKey =
       (grossWeightGrams ?? fineGoldGrams) && `${grossWeightGrams} ${fineGoldGrams} ${quantity}`;
-    return matchType(`${description}\n${purity} ${weightKey}`, { name, measures });
+    return matchType(`${name.key} ${purity} ${weightKey}`, { name, measures });
   }
 
   return function buildItem(values, cellProblems = []) {
@@ -81,7 +82,7 @@ export function createItemBuilder({ defaults, today, dailyRows }) {
     const problems = [...cellProblems];
     addProblem(problems, type.errorCode && { field: 'typeId', code: type.errorCode });
     addProblem(problems, count.problem);
-    addProblem(problems, price.problem);
+    addProblem(problems, price.problem ?? findMisreadPrice(values, fields));
     const errors = validateItem(fields, { today });
     for (const field in errors) {
       addProblem(problems, { field, code: errors[field] });

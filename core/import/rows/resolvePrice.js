@@ -3,6 +3,7 @@ import { FIXED_UNITS_PER_EUR, TRANSACTION_CURRENCIES } from '../../money/currenc
 // A sheet's unit price is rounded to the cent, and its total often to the whole unit.
 const UNIT_PRICE_TOLERANCE = 0.01;
 const TOTAL_TOLERANCE = 0.5;
+const MIN_PLAUSIBLE_EUR_PER_GRAM = 0.5;
 
 /**
  * Returns `{ fields, problem }` with the price, fees, currency and exchange rate of a row.
@@ -46,6 +47,14 @@ export function resolvePrice(
     },
     problem: isConsistent ? null : { field: 'unitPrice', code: 'totalMismatch' },
   };
+}
+
+/** Catches a price such as "1.900" for a Krugerrand, whose thousands were read as decimals. */
+export function findMisreadPrice(values, { unitPrice, currencyUnitsPerEur, fineGoldGrams }) {
+  const isSuspect = !values.typeId && (values.unitPrice ?? values.totalPrice)?.mayBeThousands;
+  return isSuspect && unitPrice / currencyUnitsPerEur / fineGoldGrams < MIN_PLAUSIBLE_EUR_PER_GRAM
+    ? { field: 'unitPrice', code: 'priceTooLow' }
+    : null;
 }
 
 /** A row that has both prices must agree with itself, with or without its fees. */

@@ -5,7 +5,7 @@ import { COUNTABLE_WORDS, DENOMINATIONS, tokenizeName } from './vocabulary.js';
 
 const KARAT_PATTERN = new RegExp(`^(${KARAT_SOURCE})$`);
 const FINENESS_PATTERN =
-  /^(0?[.,])?(333|375|585|750|900|916|917|986|995|999)[.,]?\d{0,2}(\/1000)?$/;
+  /^(0?[.,])?(333|375|585|750|900|916[67]?|917|986|995|9999?)([.,]\d\d?)?(\/1000)?$/;
 const YEAR_PATTERN = /^(1[789]|20)\d\d(\/\d+)?$/;
 const ROUND_THOUSANDS_PATTERN = /^1[.,]000$/;
 
@@ -67,7 +67,7 @@ function interpretNumber(tokens, index) {
     const isKilogram = unit === 'g' && ROUND_THOUSANDS_PATTERN.test(token);
     return ['weightGrams', isKilogram ? GRAMS_PER_UNIT.kg : value * GRAMS_PER_UNIT[unit]];
   }
-  if (KARAT_PATTERN.test(next) || FINENESS_PATTERN.test(token)) {
+  if (KARAT_PATTERN.test(next) || (FINENESS_PATTERN.test(token) && previous !== 'n')) {
     return ['purity', parsePurityCell(token)];
   }
   if (YEAR_PATTERN.test(token)) {

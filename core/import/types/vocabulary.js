@@ -67,6 +67,7 @@ const SPELLINGS_BY_WORD = {
   '1/20': 'twentieth ventesimo',
   '2/1': 'double doppia doppio doppie doppi',
   '5/1': 'quintuple quintupla',
+  n: 'nr no num numero serial seriale lotto lot',
   x: 'pz pezzi pcs',
   g: 'gr grammo grammi gram grams gramme grammes',
   oz: 'ozt oncia once ounce ounces',

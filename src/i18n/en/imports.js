@@ -42,6 +42,7 @@ export const messages = {
       unsupportedCurrency: '“{{text}}” is not euros, US dollars or lire.',
       currencyConflict: 'The amounts are in different currencies.',
       exchangeRateRequired: 'There is no dollar exchange rate for that date.',
+      priceTooLow: 'The price is too low for this much gold. Check the number format.',
       totalMismatch: 'Price × quantity doesn’t give the total.',
       otherMetal: 'This is not gold. Zecchino tracks gold only.',
       otherMetalSection: 'It is listed under “{{text}}”. Zecchino tracks gold only.',

@@ -1,7 +1,7 @@
 export const messages = {
   imports: {
     customType: 'Personalizzato',
-    fineWeight: '{{weight}} di fino',
+    fineWeight: '{{weight}} fini',
     noCost: 'Costo non noto',
     totals: { pieces: 'Pezzi', fineGold: 'Oro fino', paid: 'Totale pagato' },
     fields: {
@@ -42,6 +42,7 @@ export const messages = {
       unsupportedCurrency: '“{{text}}” non indica euro, dollari USA o lire.',
       currencyConflict: 'Gli importi sono in valute diverse.',
       exchangeRateRequired: 'Manca il cambio del dollaro per quella data.',
+      priceTooLow: 'Il prezzo è troppo basso per questo oro. Controlla il formato dei numeri.',
       totalMismatch: 'Prezzo × quantità non dà il totale.',
       otherMetal: 'Non è oro. Zecchino segue solo l’oro.',
       otherMetalSection: 'Si trova sotto “{{text}}”. Zecchino segue solo l’oro.',
@@ -58,8 +59,8 @@ export const messages = {
     fieldProblems: { unitPrice: { required: 'Per un acquisto serve il prezzo.' } },
     fixes: {
       other: 'Controlla i dati',
-      otherMetal: 'È oro',
-      otherMetalSection: 'È oro',
+      otherMetal: 'È d’oro',
+      otherMetalSection: 'È d’oro',
       barSizeMissing: 'Scegli il lingotto',
       typeId: 'Scegli la moneta',
       purchaseDate: 'Scegli una data',
@@ -69,7 +70,7 @@ export const messages = {
       currencyUnitsPerEur: 'Inserisci il cambio',
     },
     done: {
-      screenTitle: 'Importazione finita',
+      screenTitle: 'Importazione conclusa',
       title_one: '1 oggetto aggiunto',
       title_other: '{{count, number}} oggetti aggiunti',
       message: 'Puoi annullare anche più tardi, dallo Storico importazioni nelle Opzioni.',
@@ -197,7 +198,7 @@ export const messages = {
       title: 'Fai leggere la fattura all’IA',
       message: 'Scatta una foto: monete, prezzi e data si compilano da soli.',
       sent: {
-        title: 'La foto va a un modello di IA',
+        title: 'La foto è inviata a un’IA',
         subtitle: 'Con tutto ciò che vi è stampato. Puoi prima coprire nome e indirizzo.',
       },
       notKept: {

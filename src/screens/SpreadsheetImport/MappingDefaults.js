@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { hasField } from '../../../core/import/mapping/editMapping.js';
 import { ORIGINS } from '../../../core/items/item.js';
 import { TRANSACTION_CURRENCIES } from '../../../core/money/currencies.js';
 import { DateField } from '../../components/Field/DateField.js';
@@ -28,13 +27,12 @@ export function MappingDefaults({ mapping, onChange }) {
         value={defaults.origin}
         onSelect={(origin) => onChange({ origin })}
       />
-      {!hasField(mapping, 'purchaseDate') && (
-        <DateField
-          label={t('imports.fields.purchaseDate')}
-          value={defaults.purchaseDate}
-          onChange={(purchaseDate) => onChange({ purchaseDate })}
-        />
-      )}
+
+      <DateField
+        label={t('imports.fields.purchaseDate')}
+        value={defaults.purchaseDate}
+        onChange={(purchaseDate) => onChange({ purchaseDate })}
+      />
     </>
   );
 }

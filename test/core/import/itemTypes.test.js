@@ -47,6 +47,7 @@ test.each([
   ['Lingotto PAMP 20g 999.9', 'bar_20g'],
   ['Lingotto Britannia 10 g', 'bar_10g'],
   ['Lingotto da mezzo chilo', 'bar_500g'],
+  ['Lingotto 10 g n. 9001', 'bar_10g'],
   ['Lingotto 1.000 g', 'bar_1kg'],
 ])('%s is %s', async (name, typeId) => {
   expect(await readItem(name)).toMatchObject({ typeId });

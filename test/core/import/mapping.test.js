@@ -68,6 +68,12 @@ test('without a header, names and dates are found from the cells', async () => {
   expect(fields).toEqual(['purchaseDate', 'name', null, null]);
 });
 
+test('a first row of data is not taken for a header', async () => {
+  const { mapping } = await previewLines(['Moneta;Sterlina;14/03/2024;400;Banco Rossi;fattura 12']);
+
+  expect(mapping.headerRowIndex).toBe(-1);
+});
+
 test('an ambiguous column takes the number format of the rest of the file', async () => {
   const { items } = await previewLines(
     ['Type;Date;Price;Fees', 'Krugerrand;2024-03-14;2.000;12,50'],

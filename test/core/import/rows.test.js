@@ -88,6 +88,7 @@ test.each([
   ['required', HEADER, 'Sterlina;2;14/03/2024;'],
   ['notPositive', HEADER, 'Sterlina;-2;14/03/2024;500'],
   ['notAnInteger', HEADER, 'Sterlina;1,5;14/03/2024;500'],
+  ['priceTooLow', 'Type,Date,Price,Fees', 'Krugerrand,2024-03-14,1.900,9.50'],
   ['extraCells', 'Type,Quantity,Date,Price', 'Sovereign,2,2024-03-14,1,610.50'],
 ])('reports only %s for "%s" with "%s"', async (code, header, row) => {
   expect((await previewLines([header, row])).problems).toMatchObject([{ rowNumber: 2, code }]);
@@ -105,6 +106,14 @@ test.each([
   expect((await previewLines([HEADER, ROW, row])).skippedRows).toMatchObject([
     { rowNumber: 3, reason },
   ]);
+});
+
+test('a row of very long cells is invalid', async () => {
+  const cells = Array(4).fill(`a${' '.repeat(30_000)}b.`);
+
+  const { rows } = await previewLines([HEADER, cells.join(';')]);
+
+  expect(rows[0].status).toBe('invalid');
 });
 
 test('a coin with no other cell is invalid, not a title', async () => {
