@@ -22,6 +22,7 @@ export function calculateReport({ items, sales, settings, price, pricePoints, to
     price,
     today,
     totals: calculatePortfolioValue(items, { eurPerGram: price.eurPerGram, settings }),
+    totalQuantity: items.reduce((sum, item) => sum + item.quantityRemaining, 0),
     sellSpreadPcts: [...sellSpreadPcts].sort((left, right) => left - right),
     typeBreakdown: calculateTypeBreakdown(items),
     trendPoints,

@@ -1,6 +1,6 @@
 import { buildCsv } from '../csv/buildCsv.js';
 import { TAX_RATE_PCT } from './taxSummary.js';
-import { describeProofOfCost, listAssumptions } from './taxTexts.js';
+import { describeProofOfCost, getResultLabel, listAssumptions } from './taxTexts.js';
 
 const COLUMN_NAMES = [
   'operation',
@@ -19,8 +19,9 @@ const COLUMN_NAMES = [
 
 /** Builds the spreadsheet of a tax summary: a row per sale and purchase, then totals and assumptions. */
 export function buildTaxCsv(summary, { t, language }) {
-  const getItemCells = ({ date, item, costCents }) => ({
+  const getItemCells = ({ date, quantity, item, costCents }) => ({
     date,
+    quantity,
     item: item.name,
     costEur: costCents / 100,
     acquiredOn: item.purchaseDate,
@@ -32,7 +33,6 @@ export function buildTaxCsv(summary, { t, language }) {
     ...summary.saleRows.map((row) => ({
       ...getItemCells(row),
       operation: t('tax.sale'),
-      quantity: row.sale.quantity,
       proceedsEur: row.proceedsCents / 100,
       gainEur: row.gainCents / 100,
       buyer: row.sale.buyer,
@@ -40,7 +40,6 @@ export function buildTaxCsv(summary, { t, language }) {
     ...summary.purchaseRows.map((row) => ({
       ...getItemCells(row),
       operation: t('common.origins.purchase'),
-      quantity: row.item.quantity,
     })),
   ];
   return buildCsv(
@@ -64,7 +63,7 @@ function listTotalRows(summary, t) {
     [t('tax.purchases'), summary.purchasesCents / 100],
     [t('tax.sales'), summary.proceedsCents / 100],
     [t('tax.costBasis'), summary.costBasisCents / 100],
-    [t('tax.gain'), summary.gainCents / 100],
+    [getResultLabel(summary.gainCents, t), summary.gainCents / 100],
     [t('tax.estimate', { rate: TAX_RATE_PCT }), summary.taxCents / 100],
     summary.saleCountWithoutProof > 0 && [
       t('tax.withoutProof.estimate'),

@@ -29,13 +29,24 @@ function buildLongTextItems() {
 function buildUndocumentedSales() {
   const { items, sales } = buildSamplePortfolio();
   const inheritedItem = buildItem({ origin: 'inheritance', unitPrice: null });
+  const liraItem = buildItem({
+    quantity: 10,
+    purchaseDate: '1998-05-05',
+    unitPrice: 135_000,
+    totalFees: 20_000,
+    currency: 'ITL',
+    currencyUnitsPerEur: 1936.27,
+    seller: 'Cambio San Marco',
+    invoiceNumber: '88/1998',
+  });
   const dollars = { currency: 'USD', currencyUnitsPerEur: 1.17 };
   return {
-    items: [...items, inheritedItem],
+    items: [...items, inheritedItem, liraItem],
     sales: [
       ...sales,
       buildSale({ itemId: 'marengo_it', date: '2026-06-03', buyer: 'Oro & Zecca', ...dollars }),
       buildSale({ itemId: inheritedItem.id, date: '2026-01-01' }),
+      buildSale({ itemId: liraItem.id, quantity: 4, proceeds: 3140 }),
     ],
   };
 }
@@ -43,7 +54,11 @@ function buildUndocumentedSales() {
 function buildSamples() {
   const pricePoints = listSimulatedGoldPrices();
   const italianPortfolio = generatePortfolio({ itemCount: 140, language: 'it' });
-  const busyYear = generatePortfolio({ itemCount: 45, startDate: '2026-01-01', language: 'it' });
+  const singleYearPortfolio = generatePortfolio({
+    itemCount: 45,
+    startDate: '2026-01-01',
+    language: 'it',
+  });
   return {
     'report-1': renderReportHtml({ items: [buildItem({ seller: 'Banco Aureo' })], pricePoints }),
     'report-140-it': renderReportHtml({ ...italianPortfolio, pricePoints, language: 'it' }),
@@ -59,7 +74,8 @@ function buildSamples() {
       language: 'it',
     }),
     tax: renderTaxHtml(buildUndocumentedSales()),
-    'tax-it': renderTaxHtml({ ...busyYear, language: 'it' }),
+    'tax-it': renderTaxHtml({ ...buildUndocumentedSales(), language: 'it' }),
+    'tax-45-it': renderTaxHtml({ ...singleYearPortfolio, language: 'it' }),
   };
 }
 

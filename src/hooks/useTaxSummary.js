@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { getYear } from '../../core/dates/calendarDate.js';
-import { calculateTaxSummary, listTaxYears } from '../../core/tax/taxSummary.js';
+import { calculateDetailedTaxSummary, listTaxYears } from '../../core/tax/taxSummary.js';
 import { shareTaxSummary } from '../services/tax/shareTaxSummary.js';
 import { useToday } from './useDevice.js';
 import { useFormatters } from './useFormatters.js';
@@ -10,7 +10,7 @@ import { useServiceAction } from './useServices.js';
 export function useTaxSummary(year) {
   const items = useItems();
   const sales = useSales();
-  return useMemo(() => calculateTaxSummary({ items, sales, year }), [items, sales, year]);
+  return useMemo(() => calculateDetailedTaxSummary({ items, sales, year }), [items, sales, year]);
 }
 
 /** `defaultYear` is that of the latest sale, or without sales the current one. */

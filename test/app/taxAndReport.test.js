@@ -1,7 +1,7 @@
 import { utf8toString } from '@exodus/bytes/utf8.js';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { PDF_FILE } from '../support/attachments.js';
-import { buildItem, buildSale } from '../support/builders.js';
+import { USER, buildItem, buildSale } from '../support/builders.js';
 import { fillField, pickDate, pressButton } from '../support/interactions.js';
 import { getCurrentRoute, renderApp } from '../support/renderApp.js';
 
@@ -58,6 +58,36 @@ describe('the tax summary', () => {
     expect(screen.getByText('Cost: 2 × €500.00')).toBeOnTheScreen();
   });
 
+  test('shows the conversion of a cost paid in lire', async () => {
+    const lire = { unitPrice: 193_627, currency: 'ITL', currencyUnitsPerEur: 1936.27 };
+    await renderRoute('TaxSummary', { items: [{ ...PORTFOLIO.items[0], ...lire }] });
+
+    await pressButton(/^2 × Sovereign/);
+
+    expect(screen.getByText('Cost: 2 × €100.00 L. 387,254 ÷ 1,936.27')).toBeOnTheScreen();
+  });
+
+  test('labels a negative result as a loss', async () => {
+    await renderRoute('TaxSummary', { sales: [{ ...PORTFOLIO.sales[0], proceeds: 900 }] });
+
+    expect(screen.getByText('Loss')).toBeOnTheScreen();
+  });
+
+  test('hides the quantity sold along with the amounts', async () => {
+    await renderRoute('TaxSummary', { preferences: { areAmountsHidden: true } });
+
+    expect(screen.getByText('•• × Sovereign')).toBeOnTheScreen();
+  });
+
+  test('names the account in the PDF', async () => {
+    const { printer } = await renderRoute('TaxSummary');
+
+    await pressButton('Export for your accountant');
+    await pressButton(/^PDF/);
+
+    expect(printer.printedHtml[0]).toContain(`Holder: ${USER.email}`);
+  });
+
   test('adding the document removes the estimate without proof of cost', async () => {
     await renderRoute('TaxSummary', { pickedFile: PDF_FILE, isOnline: false });
     await screen.findByText(/the estimate is €364.00/);
@@ -87,7 +117,9 @@ describe('the tax summary', () => {
     await pressButton('Esporta per il commercialista');
     await pressButton(/Foglio di calcolo/);
 
-    expect(utf8toString(sharing.sharedFiles[0].bytes)).toContain('Imposta stimata al 26%;104');
+    expect(utf8toString(sharing.sharedFiles[0].bytes)).toContain(
+      'Imposta sostitutiva stimata (26%);104',
+    );
   });
 
   test('the export opens the Paywall once the plan has ended', async () => {
@@ -146,6 +178,30 @@ describe('the report', () => {
     );
 
     expect(html.match(/>(Marengo|Sovereign)<small>/g)).toEqual(['>Marengo<small>']);
+  });
+
+  test('says that it covers a selection', async () => {
+    const services = await renderRoute('Report', { params: { itemIds: ['marengo'] } });
+
+    expect(await exportReport(services)).toContain('1 selected item');
+  });
+
+  test('names the account by default', async () => {
+    expect(await exportReport(await renderRoute('Report'))).toContain(`Holder: ${USER.email}`);
+  });
+
+  test('omits the account on request', async () => {
+    const services = await renderRoute('Report');
+
+    fireEvent(screen.getByLabelText('Your e-mail address'), 'valueChange', false);
+
+    expect(await exportReport(services)).not.toContain(USER.email);
+  });
+
+  test('its preview hides the total weight along with the amounts', async () => {
+    await renderRoute('Report', { preferences: { areAmountsHidden: true } });
+
+    expect(screen.queryByText('29.28 g')).toBeNull();
   });
 
   test('omits where the gold is kept by default', async () => {

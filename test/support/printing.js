@@ -4,12 +4,12 @@ import { listHistoryRows, listPricePoints } from '../../core/prices/priceHistory
 import { getMetalPrice } from '../../core/prices/quotes.js';
 import { calculateReport } from '../../core/report/report.js';
 import { DEFAULT_SETTINGS } from '../../core/settings/settings.js';
-import { calculateTaxSummary } from '../../core/tax/taxSummary.js';
+import { calculateDetailedTaxSummary } from '../../core/tax/taxSummary.js';
 import { createI18n } from '../../src/i18n/createI18n.js';
 import { buildReportHtml } from '../../src/services/report/reportHtml.js';
 import { buildTaxHtml } from '../../src/services/tax/taxHtml.js';
 import { buildSimulatedHistory } from '../fakes/simulatedPrices.js';
-import { NOW_MS, TODAY, buildQuotes } from './builders.js';
+import { NOW_MS, TODAY, USER, buildQuotes } from './builders.js';
 
 function createLocalization(language) {
   return { t: createI18n(language).t, formatters: createFormatters({ language }) };
@@ -38,10 +38,13 @@ export function renderReportHtml({
     pricePoints,
     today: TODAY,
   });
-  return buildReportHtml({ ...report, showsCosts: true, ...options }, createLocalization(language));
+  return buildReportHtml(
+    { ...report, showsCosts: true, email: USER.email, ...options },
+    createLocalization(language),
+  );
 }
 
 export function renderTaxHtml({ items, sales, year = 2026, language = 'en' }) {
-  const summary = calculateTaxSummary({ items, sales, year });
-  return buildTaxHtml({ summary, today: TODAY }, createLocalization(language));
+  const summary = calculateDetailedTaxSummary({ items, sales, year });
+  return buildTaxHtml({ summary, today: TODAY, email: USER.email }, createLocalization(language));
 }

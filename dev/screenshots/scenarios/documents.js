@@ -53,6 +53,23 @@ const LARGE_SALE = {
   sales: [buildSale({ itemId: 'large', quantity: 15_000, proceeds: 19_845_678.9 })],
 };
 
+const LIRA_SALE = {
+  items: [
+    buildItem({
+      id: 'lire',
+      quantity: 10,
+      quantityRemaining: 6,
+      purchaseDate: '1998-05-05',
+      unitPrice: 135_000,
+      totalFees: 20_000,
+      currency: 'ITL',
+      currencyUnitsPerEur: 1936.27,
+      invoiceNumber: '88/1998',
+    }),
+  ],
+  sales: [buildSale({ itemId: 'lire', quantity: 4, proceeds: 3140 })],
+};
+
 /** Each of `buttons` is the translation key of a button to press, or a pattern of its label. */
 function buildEntry(name, [routeName, params], { buttons = [], height, ...scenario } = {}) {
   return {
@@ -84,6 +101,7 @@ export const SCREENSHOTS = [
     attachments: [buildAttachment()],
     buttons: ['documents.kindFilters.photo'],
   }),
+  buildEntry('gallery-years', GALLERY, { buttons: ['documents.year'] }),
   buildEntry('gallery-selection', SELECTION),
   buildEntry('gallery-zip', SELECTION, {
     attachmentFiles: { ...images, 'invoice-2': images.invoice, 'invoice-1': null },
@@ -102,18 +120,29 @@ export const SCREENSHOTS = [
     uploadErrorCode: 'attachmentContentMismatch',
     buttons: [...ADD_PHOTO, 'documents.uploadStatus.rejected'],
   }),
+  buildEntry('viewer-queued', ITEM, {
+    isOnline: false,
+    buttons: [...ADD_PHOTO, 'documents.uploadStatus.queued'],
+  }),
+  buildEntry('viewer-delete', IMAGE_VIEWER, {
+    buttons: ['common.moreActions', 'documents.deletion.action'],
+  }),
   buildEntry('linked-items', ['DocumentItems', { attachmentId: 'invoice' }]),
   buildEntry('item-queued', ITEM, { isOnline: false, height: 1200, buttons: ADD_PHOTO }),
   buildEntry('item-missing-file', ['ItemDetail', { itemId: 'inherited' }], { height: 1200 }),
   buildEntry('item-camera-denied', ITEM, { isCameraDenied: true, buttons: ADD_PHOTO }),
   buildEntry('editor', ['ItemEditor', { itemId: 'krugerrand_1oz' }], { height: 1100 }),
+  buildEntry('editor-replace', ['ItemEditor', { itemId: 'krugerrand_1oz' }], { buttons: [/JPG/] }),
   buildEntry('tax', TAX),
   buildEntry('tax-assumptions', TAX, { height: 1700 }),
   buildEntry('tax-calculation', TAX, { buttons: [/^1 × /] }),
   buildEntry('tax-add-document', TAX, { buttons: ['tax.withoutProof.action'] }),
   buildEntry('tax-export', TAX, { buttons: ['tax.export.action'] }),
   buildEntry('tax-no-sales', TAX, { buttons: [/^2025$/] }),
-  buildEntry('tax-large', TAX, LARGE_SALE),
+  buildEntry('tax-large', TAX, { ...LARGE_SALE, height: 1000 }),
+  buildEntry('tax-loss', TAX, { sales: [buildSale({ itemId: 'bar_50g', proceeds: 2400 })] }),
+  buildEntry('tax-lire', TAX, { ...LIRA_SALE, buttons: [/^4 × /] }),
+  buildEntry('tax-hidden', TAX, { preferences: { areAmountsHidden: true } }),
   buildEntry('tax-loading', TAX, { isSyncPending: true }),
   {
     ...buildEntry('tax-sale-effect', ['RecordSale', { itemId: 'sovereign' }]),

@@ -17,6 +17,9 @@ export const messages = {
     proceeds: 'Proceeds',
     costBasis: 'Cost of what you sold',
     gain: 'Gain',
+    loss: 'Loss',
+    gainOrLoss: 'Gain or loss',
+    feesIncluded: 'fees included',
     noSales: {
       title: 'Nothing sold, nothing to tax',
       message: 'When you record a sale, it appears here with its calculation.',
@@ -59,7 +62,7 @@ export const messages = {
       quantity: 'Quantity',
       proceedsEur: 'Proceeds (EUR)',
       costEur: 'Cost (EUR)',
-      gainEur: 'Gain (EUR)',
+      gainEur: 'Gain or loss (EUR)',
       acquiredOn: 'Acquired on',
       origin: 'Origin',
       proof: 'Proof of cost',
@@ -74,23 +77,23 @@ export const messages = {
       },
       matching: {
         title: 'Which pieces were sold',
-        text: 'Zecchino uses the cost of the item that you chose. Italian law treats the pieces bought last as sold first, which can change the gain.',
+        text: 'The estimate uses the cost of the item on which each sale was recorded. Italian law treats the pieces bought last as sold first (LIFO), which can change the gain.',
       },
       proof: {
         title: 'Proof of cost',
-        text: 'Without it, the whole proceeds count as gain. Zecchino counts an attached document or an invoice number as proof.',
+        text: 'Without it, the whole proceeds count as gain. The estimate counts an attached document or an invoice number as proof.',
       },
       gift: {
         title: 'Gifts',
-        text: 'By law a gift takes the cost that the donor paid. The estimate uses the value that you entered, or zero if it is blank.',
+        text: 'By law a gift takes the cost that the donor paid. The estimate uses the value entered, or zero if it is blank.',
       },
       inheritance: {
         title: 'Inheritances',
-        text: 'By law the cost is the value declared for inheritance tax. The estimate uses the value that you entered, or zero if it is blank.',
+        text: 'By law the cost is the value declared for inheritance tax. The estimate uses the value entered, or zero if it is blank.',
       },
       losses: {
         title: 'Earlier losses',
-        text: 'A net loss that you declare carries forward for four years. The estimate does not deduct it.',
+        text: 'A declared net loss carries forward for four years. The estimate does not deduct it.',
       },
     },
     legalSource:

@@ -10,27 +10,31 @@ export const messages = {
     replace: { photo: 'Cambia foto', invoice: 'Cambia fattura', origin_doc: 'Cambia documento' },
     addReasons: {
       photo: 'Per l’assicurazione o per gli eredi',
-      invoice: 'Prova il costo quando vendi',
+      invoice: 'Dimostra il costo quando vendi',
       origin_doc: 'La dichiarazione di successione o l’atto di donazione',
     },
-    view: 'Guarda il file attuale',
+    view: 'Apri il file attuale',
     remove: 'Togli da questo oggetto',
     openItem: 'Apri l’oggetto',
     sources: {
       camera: 'Scatta una foto',
       gallery: 'Scegli dalla galleria',
       files: 'Scegli un file',
-      imageTypes: 'JPEG, PNG o HEIC, fino a 15 MB',
-      allTypes: 'PDF, JPEG, PNG o HEIC, fino a 15 MB',
+      imageTypes: 'JPEG, PNG o HEIC, fino a 15\u00a0MB',
+      allTypes: 'PDF, JPEG, PNG o HEIC, fino a 15\u00a0MB',
       existing: 'Oppure usa un file che hai già',
-      privacy: 'Le foto vengono salvate senza il luogo in cui sono state scattate.',
+      privacy: 'Le foto vengono salvate senza posizione, così non rivelano dove tieni l’oro.',
       preparing: 'Preparazione del file…',
       openSettings: 'Apri le impostazioni',
     },
-    uploadStatus: { queued: 'Da caricare', uploading: 'Caricamento…', rejected: 'Non caricato' },
+    uploadStatus: {
+      queued: 'In attesa di invio',
+      uploading: 'Invio in corso…',
+      rejected: 'Non inviato',
+    },
     missing: {
-      short: 'Non ancora qui',
-      long: 'Il file non è ancora qui. Apri Zecchino sul telefono da cui l’hai allegato, o allegalo di nuovo.',
+      short: 'Non ancora arrivato',
+      long: 'Il file non è ancora arrivato. Apri Zecchino sul telefono da cui l’hai allegato, o allegalo di nuovo.',
     },
     search: 'Oggetto, venditore o fattura',
     year: 'Anno',
@@ -39,9 +43,9 @@ export const messages = {
     fileCount_other: '{{count}} file',
     offline: 'Sei offline. Puoi aprire i file che sono già su questo telefono.',
     empty: {
-      title: 'Tieni qui le tue carte',
+      title: 'Fatture e foto, tutte qui',
       message:
-        'Apri un oggetto per allegare la fattura o una foto. Le vedi solo tu, da ogni tuo telefono.',
+        'Apri un oggetto per allegare la fattura o una foto. Le vedi solo tu, su tutti i tuoi telefoni.',
       action: 'Vai ai tuoi oggetti',
     },
     noMatch: {
@@ -69,7 +73,8 @@ export const messages = {
       zoomIn: 'Ingrandisci',
       zoomOut: 'Riduci',
       loadFailed: 'Impossibile aprire il file',
-      keptOnDevice: 'È al sicuro su questo telefono e si carica da solo appena possibile.',
+      keptOnDevice:
+        'È al sicuro su questo telefono e verrà inviato al tuo account appena possibile.',
       pdfTitle: 'Documento PDF',
       pdfMessage: 'Si apre con il lettore PDF del telefono.',
       openPdf: 'Apri il PDF',
@@ -79,7 +84,7 @@ export const messages = {
       count_zero: 'Nessun oggetto usa questo file',
       count_one: '1 oggetto usa questo file',
       count_other: '{{count}} oggetti usano questo file',
-      hasOtherFile: 'ha già un altro file',
+      hasOtherFile: 'Ha già un altro file',
       noMatchTitle: 'Nessun oggetto trovato',
       noMatchMessage: 'Prova con un altro nome, venditore o numero di fattura.',
     },
@@ -96,7 +101,7 @@ export const messages = {
   },
   report: {
     title: 'Report PDF',
-    documentTitle: 'Report dell’oro posseduto',
+    documentTitle: 'Inventario dell’oro',
     export: 'Esporta il PDF',
     fileName: 'zecchino-report-{{date}}.pdf',
     scope: {
@@ -111,6 +116,7 @@ export const messages = {
         title: 'Costo e guadagno',
         subtitle: 'All’assicurazione di solito basta il valore',
       },
+      showsEmail: { title: 'La tua e-mail', subtitle: 'Indica il titolare su ogni pagina' },
       showsLocations: { title: 'Luoghi di custodia', subtitle: 'Solo per una persona di fiducia' },
     },
     empty: {
@@ -125,7 +131,10 @@ export const messages = {
     cost: 'Costo',
     gain: 'Guadagno',
     fineGold: 'Oro fino',
-    fineGrams: 'Oro fino, g',
+    fineGrams: 'Oro fino (g)',
+    fineness: 'Titolo',
+    pieces: 'Pezzi',
+    holder: 'Titolare: {{email}}',
     goldPrice: 'Prezzo dell’oro',
     simulatedPrice: 'Prezzo simulato dell’oro',
     trend: 'Valore di questi oggetti nel tempo',
@@ -134,10 +143,11 @@ export const messages = {
     item: 'Oggetto',
     itemCount_one: '1 oggetto',
     itemCount_other: '{{total}} oggetti',
+    selectedItemCount_one: '1 oggetto selezionato',
+    selectedItemCount_other: '{{total}} oggetti selezionati',
     quantity: 'Q.tà',
     total: 'Totale',
     unknownCost: 'Non indicato',
-    invoiceNumber: 'n. {{number}}',
     location: 'Custodia: {{location}}',
     pageNumber: 'Pagina {{number}} di {{total}}',
     disclaimer:
@@ -145,7 +155,7 @@ export const messages = {
     notes: {
       title: 'Come sono calcolati i valori',
       values:
-        'Il valore di mercato è l’oro fino posseduto per il prezzo indicato. Il valore di vendita toglie lo spread del commerciante ({{spreads}}). Nessuno dei due comprende il valore numismatico.',
+        'Il valore di mercato è il peso dell’oro fino moltiplicato per il prezzo indicato. Il valore di vendita è al netto dello spread dell’operatore ({{spreads}}). Nessuno dei due comprende il valore numismatico.',
       gain: 'Il guadagno è il valore di vendita meno il costo. Il costo comprende le spese, al cambio del giorno di acquisto.',
       unknownCost_one:
         'Per 1 oggetto il costo non è indicato. Il suo intero valore di vendita, {{amount}}, conta come guadagno ed è escluso dalla percentuale.',

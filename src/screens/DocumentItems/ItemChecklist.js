@@ -17,13 +17,8 @@ export function ItemChecklist({ document, items, checkedIds, onToggle }) {
   function getSubtitle(item) {
     const currentId = item[getAttachmentField(document.kind)];
     const hasOtherFile = currentId && currentId !== document.id;
-    return [
-      formatDate(item.purchaseDate),
-      item.seller,
-      hasOtherFile && t('documents.linkedItems.hasOtherFile'),
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    const details = [formatDate(item.purchaseDate), item.seller].filter(Boolean).join(' · ');
+    return hasOtherFile ? `${details}\n${t('documents.linkedItems.hasOtherFile')}` : details;
   }
 
   return (

@@ -7,16 +7,13 @@ import { AppText } from '../../components/AppText/AppText.js';
 import { Banner } from '../../components/Banner/Banner.js';
 import { Button } from '../../components/Button/Button.js';
 import { EmptyState } from '../../components/EmptyState/EmptyState.js';
-import { Column, Row } from '../../components/Layout/Layout.js';
-import { Skeleton } from '../../components/Skeleton/Skeleton.js';
+import { Column } from '../../components/Layout/Layout.js';
 import { useIsOnline } from '../../hooks/useDevice.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useRouteAccess } from '../../hooks/useRouteAccess.js';
-import { RADIUS, SPACING } from '../../theme/tokens.js';
+import { SPACING } from '../../theme/tokens.js';
 import { DocumentTile } from './DocumentTile.js';
 import { useStyles } from './styles.js';
-
-const SKELETON_TILE_COUNT = 4;
 
 export function DocumentGrid({ documents, selection, onClearFilters }) {
   const { t } = useTranslation();
@@ -75,26 +72,5 @@ function GridSummary({ documents }) {
         {formatFileSize(sumSizeBytes(documents))}
       </AppText>
     </Column>
-  );
-}
-
-export function DocumentGridSkeleton() {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  return (
-    <Row
-      accessible
-      role="progressbar"
-      aria-label={t('common.loading')}
-      gap={null}
-      canWrap
-      style={styles.skeletonGrid}
-    >
-      {Array.from({ length: SKELETON_TILE_COUNT }, (_, index) => (
-        <View key={index} style={[styles.cell, styles.skeletonCell]}>
-          <Skeleton height={210} radius={RADIUS.card} />
-        </View>
-      ))}
-    </Row>
   );
 }

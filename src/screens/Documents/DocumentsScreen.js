@@ -12,8 +12,9 @@ import { useIsPortfolioLoaded } from '../../hooks/usePortfolio.js';
 import { useRouteAccess } from '../../hooks/useRouteAccess.js';
 import { useSelection } from '../../hooks/useSelection.js';
 import { DocumentFilters } from './DocumentFilters.js';
-import { DocumentGrid, DocumentGridSkeleton } from './DocumentGrid.js';
+import { DocumentGrid } from './DocumentGrid.js';
 import { DocumentsHeader } from './DocumentsHeader.js';
+import { DocumentsSkeleton } from './DocumentsSkeleton.js';
 import { ZipFooter } from './ZipFooter.js';
 
 const NO_FILTERS = { year: null, kind: null, query: '' };
@@ -26,7 +27,7 @@ export function DocumentsScreen({ route }) {
     return (
       <Screen title={t('documents.title')}>
         <SyncNotice />
-        <DocumentGridSkeleton />
+        <DocumentsSkeleton />
       </Screen>
     );
   }

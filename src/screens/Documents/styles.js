@@ -8,8 +8,6 @@ export const useStyles = createThemedStyles((colors) => ({
   grid: { paddingHorizontal: SPACING.gutter - CELL_PADDING },
   gridText: { paddingHorizontal: CELL_PADDING, paddingVertical: SPACING.xs },
   cell: { padding: CELL_PADDING },
-  skeletonGrid: { margin: -CELL_PADDING },
-  skeletonCell: { width: '50%' },
   tile: {
     overflow: 'hidden',
     borderRadius: RADIUS.card,

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../components/Card/ListCard.js';
-import { ListRow } from '../../components/ListRow/ListRow.js';
 import { SectionTitle } from '../../components/SectionTitle/SectionTitle.js';
-import { Toggle } from '../../components/Toggle/Toggle.js';
+import { ToggleRow } from '../../components/Toggle/ToggleRow.js';
 
 export function ReportOptions({ options, onChange }) {
   const { t } = useTranslation();
@@ -11,17 +10,12 @@ export function ReportOptions({ options, onChange }) {
       <SectionTitle>{t('report.options.title')}</SectionTitle>
       <ListCard>
         {Object.entries(options).map(([name, value]) => (
-          <ListRow
+          <ToggleRow
             key={name}
             title={t(`report.options.${name}.title`)}
             subtitle={t(`report.options.${name}.subtitle`)}
-            trailing={
-              <Toggle
-                label={t(`report.options.${name}.title`)}
-                value={value}
-                onChange={(newValue) => onChange({ ...options, [name]: newValue })}
-              />
-            }
+            value={value}
+            onChange={(newValue) => onChange({ ...options, [name]: newValue })}
           />
         ))}
       </ListCard>

@@ -47,7 +47,7 @@ export function ReportPreview({ report, showsCosts }) {
 
 function PreviewFigures({ report: { items, totals, trendPoints }, showsCosts }) {
   const { t } = useTranslation();
-  const { formatNumber, formatGrams, formatMoney, formatGain, formatDate } = useFormatters();
+  const { formatNumber, formatHeldGrams, formatMoney, formatGain, formatDate } = useFormatters();
   const points = useMemo(
     () => trendPoints.map((point) => ({ ...point, timeMs: getUtcMidnightMs(point.date) })),
     [trendPoints],
@@ -67,7 +67,7 @@ function PreviewFigures({ report: { items, totals, trendPoints }, showsCosts }) 
       )}
       <StatRow>
         <Stat label={t('common.tabs.items')} value={formatNumber(items.length)} />
-        <Stat label={t('report.fineGold')} value={formatGrams(totals.fineGoldGrams)} />
+        <Stat label={t('report.fineGold')} value={formatHeldGrams(totals.fineGoldGrams)} />
         {showsCosts ? (
           <Stat
             label={t('report.gain')}

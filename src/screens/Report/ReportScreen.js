@@ -16,23 +16,24 @@ import { ReportOptions } from './ReportOptions.js';
 import { ReportPreview } from './ReportPreview.js';
 
 // A report is made to be handed over, so it says where the gold is kept only on request.
-const DEFAULT_OPTIONS = { showsCosts: true, showsLocations: false };
+const DEFAULT_OPTIONS = { showsCosts: true, showsEmail: true, showsLocations: false };
 
 /** Reports on the held items among `itemIds`, or without that parameter on all of them. */
 export function ReportScreen({ route }) {
   const itemIds = route.params?.itemIds;
+  const isSelection = Boolean(itemIds);
   const { t } = useTranslation();
   const { openRoute, getMissingFeature } = useRouteAccess();
   const isLoaded = useIsPortfolioLoaded();
   const items = useReportedItems(itemIds);
   const { report, shareReport } = useReport(items);
   const [options, setOptions] = useState(DEFAULT_OPTIONS);
-  const sharing = useAsyncAction(() => shareReport({ ...report, ...options }));
+  const sharing = useAsyncAction(() => shareReport({ ...report, ...options, isSelection }));
   const missingFeature = getMissingFeature('Report');
-  const soldCount = isLoaded && itemIds ? itemIds.length - items.length : 0;
+  const soldCount = isLoaded && isSelection ? itemIds.length - items.length : 0;
 
   if (isLoaded && items.length === 0) {
-    return <EmptyReport hasSelection={Boolean(itemIds)} />;
+    return <EmptyReport isSelection={isSelection} />;
   }
   return (
     <Screen
@@ -56,7 +57,7 @@ export function ReportScreen({ route }) {
       )}
       <ReportOptions options={options} onChange={setOptions} />
       <AppText variant="caption" color="textMuted" align="center">
-        {t(itemIds ? 'report.scope.selected' : 'report.scope.all')}
+        {t(isSelection ? 'report.scope.selected' : 'report.scope.all')}
       </AppText>
     </Screen>
   );
@@ -70,7 +71,7 @@ function useReportedItems(itemIds) {
   }, [activeItems, itemIds]);
 }
 
-function EmptyReport({ hasSelection }) {
+function EmptyReport({ isSelection }) {
   const { t } = useTranslation();
   const { openRoute } = useRouteAccess();
   return (
@@ -78,9 +79,9 @@ function EmptyReport({ hasSelection }) {
       <EmptyState
         illustration={<PdfArt size={112} />}
         title={t('report.empty.title')}
-        message={t(hasSelection ? 'report.empty.soldMessage' : 'report.empty.message')}
+        message={t(isSelection ? 'report.empty.soldMessage' : 'report.empty.message')}
       >
-        {!hasSelection && (
+        {!isSelection && (
           <Button
             label={t('common.addActions.addItem.title')}
             icon="plus"

@@ -1,7 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { describeConversion, describeProofOfCost } from '../../../core/tax/taxTexts.js';
-import { calculateUnitCostEur, hasKnownCost } from '../../../core/valuation/itemValue.js';
+import {
+  describeCostConversion,
+  describeProceedsConversion,
+  describeProofOfCost,
+  formatUnitCost,
+} from '../../../core/tax/taxTexts.js';
+import { hasKnownCost } from '../../../core/valuation/itemValue.js';
 import { Banner } from '../../components/Banner/Banner.js';
 import { Button } from '../../components/Button/Button.js';
 import { Divider } from '../../components/Layout/Layout.js';
@@ -10,14 +15,18 @@ import { RouteRow } from '../../components/RouteRow/RouteRow.js';
 import { Sheet } from '../../components/Sheet/Sheet.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useEuroFormatter } from '../../hooks/useTaxSummary.js';
-import { getGainColor } from '../../theme/tones.js';
+import { TaxResultRow } from './TaxResultRow.js';
 
 export function SaleCalculationSheet({ row, isOpen, onAddDocument, onClose }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatDate, formatQuantity } = useFormatters();
   const { sale, item } = row;
   return (
-    <Sheet isOpen={isOpen} title={`${sale.quantity} × ${item.name}`} onClose={onClose}>
+    <Sheet
+      isOpen={isOpen}
+      title={`${formatQuantity(sale.quantity)} × ${item.name}`}
+      onClose={onClose}
+    >
       <View>
         <Calculation row={row} />
         <Divider />
@@ -42,31 +51,27 @@ function Calculation({ row: { sale, item, proceedsCents, costCents, gainCents } 
   const { t } = useTranslation();
   const formatters = useFormatters();
   const formatEuros = useEuroFormatter();
-  const proceedsLabel = [
+  const proceedsLines = [
     t('tax.calculation.proceeds', { date: formatters.formatDate(sale.date) }),
-    describeConversion(sale.proceeds, sale, formatters),
+    describeProceedsConversion(sale, formatters),
   ];
-  const costLabel = t(
-    item.totalFees > 0 ? 'tax.calculation.costWithFees' : 'tax.calculation.cost',
-    {
-      quantity: sale.quantity,
-      unitCost: formatters.formatAmount(calculateUnitCostEur(item), 'EUR'),
-    },
-  );
+  const costLines = [
+    t(item.totalFees > 0 ? 'tax.calculation.costWithFees' : 'tax.calculation.cost', {
+      quantity: formatters.formatQuantity(sale.quantity),
+      unitCost: formatUnitCost(item, sale.quantity, formatters),
+    }),
+    describeCostConversion(item, sale.quantity, formatters),
+  ];
   return (
     <>
-      <ValueRow
-        label={proceedsLabel.filter(Boolean).join('\n')}
-        value={formatEuros(proceedsCents)}
-      />
-      <ValueRow label={costLabel} value={formatEuros(-costCents)} />
+      <ValueRow label={joinLines(proceedsLines)} value={formatEuros(proceedsCents)} />
+      <ValueRow label={joinLines(costLines)} value={formatEuros(-costCents)} />
       <Divider />
-      <ValueRow
-        label={t('tax.gain')}
-        value={formatEuros(gainCents, { isSigned: true })}
-        valueColor={getGainColor(gainCents)}
-        isTotal
-      />
+      <TaxResultRow gainCents={gainCents} />
     </>
   );
+}
+
+function joinLines(lines) {
+  return lines.filter(Boolean).join('\n');
 }

@@ -7,9 +7,9 @@ import { HeroCard } from '../../components/Hero/HeroCard.js';
 import { Column } from '../../components/Layout/Layout.js';
 import { ValueRow } from '../../components/ListRow/ValueRow.js';
 import { useEuroFormatter } from '../../hooks/useTaxSummary.js';
-import { getGainColor } from '../../theme/tones.js';
 import { ProofNotice } from './ProofNotice.js';
 import { styles } from './styles.js';
+import { TaxResultRow } from './TaxResultRow.js';
 
 export function TaxOverview({ summary, onAddDocument }) {
   const { t } = useTranslation();
@@ -22,12 +22,7 @@ export function TaxOverview({ summary, onAddDocument }) {
         <ValueRow label={t('tax.purchases')} value={formatEuros(summary.purchasesCents)} />
         <ValueRow label={t('tax.sales')} value={formatEuros(summary.proceedsCents)} />
         <ValueRow label={t('tax.costBasis')} value={formatEuros(summary.costBasisCents)} />
-        <ValueRow
-          label={t('tax.gain')}
-          value={formatEuros(summary.gainCents, { isSigned: true })}
-          valueColor={getGainColor(summary.gainCents)}
-          isTotal
-        />
+        <TaxResultRow gainCents={summary.gainCents} />
       </ListCard>
       {rowWithoutProof && (
         <ProofNotice summary={summary} onPress={() => onAddDocument(rowWithoutProof)} />

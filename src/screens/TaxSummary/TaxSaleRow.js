@@ -9,9 +9,9 @@ import { styles } from './styles.js';
 
 export function TaxSaleRow({ row, onPress }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatDate, formatQuantity } = useFormatters();
   const formatEuros = useEuroFormatter();
-  const title = `${row.sale.quantity} × ${row.item.name}`;
+  const title = `${formatQuantity(row.sale.quantity)} × ${row.item.name}`;
   const subtitle = `${formatDate(row.date, 'dayMonth')} · ${formatEuros(row.proceedsCents)}`;
   const gainText = formatEuros(row.gainCents, { isSigned: true });
   return (

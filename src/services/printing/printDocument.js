@@ -13,15 +13,20 @@ const LOGO = markup`
     <path d="M11.5 11.5h8l-7 9h8" stroke-width="2.2" stroke-linejoin="round"/>
   </svg>`;
 
-/** Lays `sections` out on A4 pages and returns the HTML. A section is a block or a table. */
-export function buildDocumentHtml({ title, subtitle, footnote, sections }, { t, formatters }) {
+/**
+ * Lays `sections` out on A4 pages and returns the HTML. A section is a block or a table. Each page
+ * shows `date` and, unless it is null, the user's `email`.
+ */
+export function buildDocumentHtml({ title, date, email, footnote, sections }, { t, formatters }) {
   const pages = paginateSections(sections);
+  const holderText = email && t('report.holder', { email });
+  const dateText = formatters.formatDate(date, 'long');
   const renderPage = (contents, index) => markup`
     <div class="page">
       <header>
         ${LOGO}
-        <h1 class="flexible">${title}</h1>
-        <div class="numeric"><b>Zecchino</b><small>${subtitle}</small></div>
+        <div class="flexible"><h1>${title}</h1><small>${holderText}</small></div>
+        <div class="numeric"><b>Zecchino</b><small>${dateText}</small></div>
       </header>
       ${contents.map((content) => markup`<section>${content}</section>`)}
       <footer>

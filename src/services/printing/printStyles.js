@@ -61,12 +61,14 @@ export const PRINT_STYLES = markup`
   .figures b { font-size: 14px; line-height: 22px; }
 
   .charts { display: flex; gap: 36px; }
+  .breakdown { width: 282px; }
   .legend { gap: 6px; line-height: 17px; }
 
   table { width: 100%; table-layout: fixed; border-collapse: collapse; }
-  th, td { padding: ${CELL_PADDING.vertical}px ${CELL_PADDING.horizontal}px; text-align: left; }
-  th { vertical-align: bottom; background: ${LIGHT_COLORS.surfaceTint}; color: ${LIGHT_COLORS.primary}; }
-  td { vertical-align: top; border-bottom: 1px solid ${LIGHT_COLORS.border}; }
+  th, td { padding: ${CELL_PADDING.vertical}px ${CELL_PADDING.horizontal}px; }
+  th, td { text-align: left; vertical-align: top; }
+  th { background: ${LIGHT_COLORS.surfaceTint}; color: ${LIGHT_COLORS.primary}; }
+  td { border-bottom: 1px solid ${LIGHT_COLORS.border}; }
   tr { page-break-inside: avoid; }
   .total td { border-bottom: 0; background: ${LIGHT_COLORS.background}; font-weight: 700; }
 `;

@@ -15,12 +15,16 @@ const ROW_BORDER_HEIGHT = 1;
  * Splits a table into one block per page, each with its own header, because iOS does not repeat
  * `<thead>`. The first block fits `availableHeight` if at least one row does.
  *
- * Each of `columns` is `{ label, getCell, width?, isNumeric?, total? }`, and the one without a
- * `width` takes the rest. `getCell(row)` and `total` are cells: `{ text, detail?, color? }`.
+ * Each of `columns` is `{ label, getCell, detailLabel?, width?, isNumeric?, total? }`, and the one
+ * without a `width` takes the rest. `getCell(row)` and `total` are `{ text, detail?, color? }`.
  */
 export function buildTableBlocks({ title, columns, rows }, availableHeight) {
   const sizedColumns = fillColumnWidths(columns);
-  const header = buildRow(sizedColumns, (column) => ({ text: column.label }), { cellTag: 'th' });
+  const header = buildRow(
+    sizedColumns,
+    (column) => ({ text: column.label, detail: column.detailLabel }),
+    { cellTag: 'th' },
+  );
   const bodyRows = rows.map((row) => buildRow(sizedColumns, (column) => column.getCell(row)));
   const totalRow = buildRow(sizedColumns, (column) => column.total ?? {}, { className: 'total' });
   const lastRow = bodyRows.pop();
@@ -41,6 +45,10 @@ export function buildTableBlocks({ title, columns, rows }, availableHeight) {
         <tbody>${contents}</tbody>
       </table>`,
   }));
+}
+
+export function joinDetails(parts) {
+  return parts.filter(Boolean).join(' · ');
 }
 
 function fillColumnWidths(columns) {

@@ -86,13 +86,13 @@ function renderBreakdown(typeBreakdown, { t, formatters }) {
     ),
   );
   return markup`
-    <div>
+    <div class="breakdown">
       <h2>${t('report.byType')}</h2>
       <div class="row" style="height: ${TREND.bottom}px">
         <svg width="104" height="104" viewBox="-20 -20 40 40">
           <g transform="rotate(-90)" fill="none" stroke-width="7">${arcs}</g>
         </svg>
-        <div>${legendEntries}</div>
+        <div class="flexible">${legendEntries}</div>
       </div>
     </div>`;
 }

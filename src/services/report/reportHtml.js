@@ -6,15 +6,17 @@ import { buildChartsBlock } from './reportCharts.js';
 import { buildItemTable } from './reportTable.js';
 
 /**
- * `report` is the result of calculateReport plus `{ showsCosts, showsLocations, isSimulated }`.
+ * `report` is the result of calculateReport plus
+ * `{ showsCosts, showsLocations, isSelection, isSimulated, email }`.
  * `localization` is `{ t, formatters }`.
  */
 export function buildReportHtml(report, localization) {
-  const { t, formatters } = localization;
+  const { t } = localization;
   return buildDocumentHtml(
     {
       title: t('report.documentTitle'),
-      subtitle: formatters.formatDate(report.today, 'long'),
+      date: report.today,
+      email: report.email,
       footnote: t('report.disclaimer'),
       sections: [
         buildSummary(report, localization),
@@ -27,7 +29,10 @@ export function buildReportHtml(report, localization) {
   );
 }
 
-function buildSummary({ totals, price, isSimulated, showsCosts }, { t, formatters }) {
+function buildSummary(
+  { totals, totalQuantity, price, isSimulated, showsCosts },
+  { t, formatters },
+) {
   const { formatMoney, formatGain, formatGrams, formatInstant, formatPrice, formatPricePerGram } =
     formatters;
   const costFigures = [
@@ -42,6 +47,7 @@ function buildSummary({ totals, price, isSimulated, showsCosts }, { t, formatter
       detail: `${formatInstant(price.quotedAt, 'long')}, ${formatInstant(price.quotedAt, 'time')}`,
     },
     figures: [
+      { label: t('report.pieces'), text: formatters.formatNumber(totalQuantity) },
       { label: t('report.fineGold'), text: formatGrams(totals.fineGoldGrams) },
       { label: t('report.saleValue'), text: formatMoney(totals.saleValueCents) },
       ...(showsCosts ? costFigures : []),

@@ -1,31 +1,65 @@
 import { getSellSpreadPct } from '../../../core/settings/settings.js';
 import { compareAscending } from '../../../core/sorting/compare.js';
+import { describeInvoiceNumber } from '../../../core/tax/taxTexts.js';
 import {
   calculateGainPct,
   calculateItemValue,
   hasKnownCost,
 } from '../../../core/valuation/itemValue.js';
 import { getGainColor } from '../../theme/tones.js';
+import { joinDetails } from '../printing/tableBlocks.js';
 
 const AMOUNT_COLUMN_WIDTH = 104;
 
 /** The item table, oldest purchase first. */
-export function buildItemTable(report, { t, formatters }) {
-  const { items, totals, price, settings, showsCosts } = report;
-  const { formatMoney, formatNumber, formatGain } = formatters;
-  const formatGrams = (grams) => formatNumber(grams, 2, 2);
+export function buildItemTable(report, localization) {
+  const { items, totals, isSelection, showsCosts } = report;
+  const { t, formatters } = localization;
+  const amountColumns = showsCosts ? listGainColumns(localization) : listValueColumns(localization);
+  return {
+    title: t(isSelection ? 'report.selectedItemCount' : 'report.itemCount', {
+      count: items.length,
+      total: formatters.formatNumber(items.length),
+    }),
+    columns: [
+      ...listItemColumns(report, localization),
+      ...amountColumns.map((column) => ({
+        ...column,
+        width: AMOUNT_COLUMN_WIDTH,
+        isNumeric: true,
+        total: column.getCell(totals),
+      })),
+    ],
+    rows: listRows(report),
+  };
+}
 
-  function buildAmountColumn(labelKey, getCell) {
-    const total = getCell(totals);
-    return { label: t(labelKey), width: AMOUNT_COLUMN_WIDTH, isNumeric: true, getCell, total };
-  }
+function listRows({ items, settings, price }) {
+  return items
+    .map((item) => {
+      const sellSpreadPct = getSellSpreadPct(settings, item.typeId);
+      const value = calculateItemValue(item, { eurPerGram: price.eurPerGram, sellSpreadPct });
+      return { item, ...value, gainPct: calculateGainPct(value) };
+    })
+    .sort((left, right) => compareAscending(left.item.purchaseDate, right.item.purchaseDate));
+}
 
-  const columns = [
+function listItemColumns({ totals, totalQuantity, showsLocations }, { t, formatters }) {
+  const { formatNumber, formatDate } = formatters;
+  return [
     {
       label: t('report.item'),
       getCell: ({ item }) => ({
         text: item.name,
-        detail: describeItem(item, report, { t, formatters }),
+        detail: joinDetails([
+          formatDate(item.purchaseDate),
+          item.origin !== 'purchase' && t(`common.origins.${item.origin}`),
+          item.seller,
+          describeInvoiceNumber(item, t),
+          showsLocations &&
+            item.storageLocation &&
+            t('report.location', { location: item.storageLocation }),
+        ]),
       }),
       total: { text: t('report.total') },
     },
@@ -34,57 +68,59 @@ export function buildItemTable(report, { t, formatters }) {
       width: 48,
       isNumeric: true,
       getCell: ({ item }) => ({ text: formatNumber(item.quantityRemaining) }),
-      total: { text: formatNumber(items.reduce((sum, item) => sum + item.quantityRemaining, 0)) },
+      total: { text: formatNumber(totalQuantity) },
     },
     {
       label: t('report.fineGrams'),
-      width: 76,
+      detailLabel: t('report.fineness'),
+      width: 82,
       isNumeric: true,
-      getCell: ({ item }) => ({ text: formatGrams(item.fineGoldGrams * item.quantityRemaining) }),
-      total: { text: formatGrams(totals.fineGoldGrams) },
+      getCell: ({ item }) => ({
+        text: formatNumber(item.fineGoldGrams * item.quantityRemaining, 2, 2),
+        detail: `${formatNumber(item.purity * 1000, 1)}‰`,
+      }),
+      total: { text: formatNumber(totals.fineGoldGrams, 2, 2) },
     },
-    showsCosts
-      ? buildAmountColumn('report.cost', ({ item, costCents }) =>
-          item && !hasKnownCost(item)
-            ? { text: t('report.unknownCost'), color: 'warning' }
-            : { text: formatMoney(costCents) },
-        )
-      : buildAmountColumn('report.marketValue', (row) => ({
-          text: formatMoney(row.marketValueCents),
-        })),
-    buildAmountColumn('report.saleValue', (row) => ({ text: formatMoney(row.saleValueCents) })),
-    showsCosts &&
-      buildAmountColumn('report.gain', ({ gainCents, gainPct }) => ({
+  ];
+}
+
+function listValueColumns({ t, formatters: { formatMoney } }) {
+  return [
+    {
+      label: t('report.marketValue'),
+      getCell: ({ marketValueCents }) => ({ text: formatMoney(marketValueCents) }),
+    },
+    {
+      label: t('report.saleValue'),
+      getCell: ({ saleValueCents }) => ({ text: formatMoney(saleValueCents) }),
+    },
+  ];
+}
+
+function listGainColumns({ t, formatters: { formatMoney, formatGain } }) {
+  return [
+    {
+      label: t('report.cost'),
+      getCell: ({ item, costCents }) =>
+        item && !hasKnownCost(item)
+          ? { text: t('report.unknownCost'), color: 'warning' }
+          : { text: formatMoney(costCents) },
+    },
+    {
+      label: t('report.saleValue'),
+      detailLabel: t('report.marketValue'),
+      getCell: ({ saleValueCents, marketValueCents }) => ({
+        text: formatMoney(saleValueCents),
+        detail: formatMoney(marketValueCents),
+      }),
+    },
+    {
+      label: t('report.gain'),
+      getCell: ({ gainCents, gainPct }) => ({
         text: formatGain({ gainCents }),
         detail: formatGain({ gainPct }),
         color: getGainColor(gainCents),
-      })),
+      }),
+    },
   ];
-
-  const rows = items
-    .map((item) => {
-      const sellSpreadPct = getSellSpreadPct(settings, item.typeId);
-      const value = calculateItemValue(item, { eurPerGram: price.eurPerGram, sellSpreadPct });
-      return { item, ...value, gainPct: calculateGainPct(value) };
-    })
-    .sort((left, right) => compareAscending(left.item.purchaseDate, right.item.purchaseDate));
-
-  return {
-    title: t('report.itemCount', { count: items.length, total: formatNumber(items.length) }),
-    columns: columns.filter(Boolean),
-    rows,
-  };
-}
-
-function describeItem(item, { showsLocations }, { t, formatters }) {
-  const parts = [
-    formatters.formatDate(item.purchaseDate),
-    item.origin !== 'purchase' && t(`common.origins.${item.origin}`),
-    item.seller,
-    item.invoiceNumber && t('report.invoiceNumber', { number: item.invoiceNumber }),
-    showsLocations &&
-      item.storageLocation &&
-      t('report.location', { location: item.storageLocation }),
-  ];
-  return parts.filter(Boolean).join(' · ');
 }

@@ -1,12 +1,15 @@
 import { createFormatters } from '../../../core/format/formatters.js';
 import { selectPrices } from '../../store/priceSelectors.js';
+import { selectSession } from '../../store/sessionSlice.js';
 import { sharePdf } from '../printing/printDocument.js';
 import { buildReportHtml } from './reportHtml.js';
 
 /** The PDF shows its amounts even while the app hides them. */
 export async function shareReport(services, report) {
   const { t, language } = services.i18n;
-  const { isSimulated } = selectPrices(services.store.getState());
+  const state = services.store.getState();
+  const { isSimulated } = selectPrices(state);
+  const email = report.showsEmail ? selectSession(state).email : null;
   const formatters = createFormatters({
     language,
     currency: report.settings.currency,
@@ -14,6 +17,6 @@ export async function shareReport(services, report) {
   });
   await sharePdf(services, {
     fileName: t('report.fileName', { date: report.today }),
-    html: buildReportHtml({ ...report, isSimulated }, { t, formatters }),
+    html: buildReportHtml({ ...report, isSimulated, email }, { t, formatters }),
   });
 }

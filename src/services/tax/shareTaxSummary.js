@@ -1,6 +1,7 @@
 import { createFormatters } from '../../../core/format/formatters.js';
 import { buildTaxCsv } from '../../../core/tax/taxCsv.js';
 import { selectToday } from '../../store/deviceSlice.js';
+import { selectSession } from '../../store/sessionSlice.js';
 import { sharePdf } from '../printing/printDocument.js';
 import { shareContent } from '../storage/shareFile.js';
 import { buildTaxHtml } from './taxHtml.js';
@@ -14,7 +15,10 @@ export async function shareTaxSummary(services, summary, extension) {
     await shareContent(services, { fileName, mimeType: 'text/csv', content });
     return;
   }
-  const today = selectToday(services.store.getState());
-  const html = buildTaxHtml({ summary, today }, { t, formatters: createFormatters({ language }) });
+  const state = services.store.getState();
+  const html = buildTaxHtml(
+    { summary, today: selectToday(state), email: selectSession(state).email },
+    { t, formatters: createFormatters({ language }) },
+  );
   await sharePdf(services, { fileName, html });
 }

@@ -1,18 +1,22 @@
 import { TAX_RATE_PCT } from '../../../core/tax/taxSummary.js';
 import {
-  describeConversion,
+  describeCostConversion,
+  describeProceedsConversion,
   describeProofOfCost,
+  formatUnitCost,
+  getResultLabel,
   listAssumptions,
 } from '../../../core/tax/taxTexts.js';
-import { calculateUnitCostEur, hasKnownCost } from '../../../core/valuation/itemValue.js';
+import { hasKnownCost } from '../../../core/valuation/itemValue.js';
 import { getGainColor } from '../../theme/tones.js';
 import { buildNoticeBlock, buildSummaryBlock, buildTextBlock } from '../printing/blocks.js';
 import { buildDocumentHtml } from '../printing/printDocument.js';
+import { joinDetails } from '../printing/tableBlocks.js';
 
 const AMOUNT_COLUMN = { width: 104, isNumeric: true };
 
 /** `localization` is `{ t, formatters }`, with formatters in EUR. */
-export function buildTaxHtml({ summary, today }, localization) {
+export function buildTaxHtml({ summary, today, email }, localization) {
   const { t, formatters } = localization;
   const assumptions = [...listAssumptions(t), { text: t('tax.legalSource') }];
   const count = summary.saleCountWithoutProof;
@@ -31,7 +35,8 @@ export function buildTaxHtml({ summary, today }, localization) {
   return buildDocumentHtml(
     {
       title: t('tax.documentTitle', { year: summary.year }),
-      subtitle: formatters.formatDate(today, 'long'),
+      date: today,
+      email,
       footnote: t('tax.disclaimer'),
       sections: sections.filter(Boolean),
     },
@@ -50,7 +55,11 @@ function buildSummary(summary, { t, formatters: { formatMoney, formatGain } }) {
       { label: t('tax.purchases'), text: formatMoney(summary.purchasesCents) },
       { label: t('tax.sales'), text: formatMoney(summary.proceedsCents) },
       { label: t('tax.costBasis'), text: formatMoney(summary.costBasisCents) },
-      { label: t('tax.gain'), text: formatGain(summary), color: getGainColor(summary.gainCents) },
+      {
+        label: getResultLabel(summary.gainCents, t),
+        text: formatGain(summary),
+        color: getGainColor(summary.gainCents),
+      },
     ],
   });
 }
@@ -64,22 +73,49 @@ function buildDateColumn({ t, formatters }) {
   };
 }
 
-function joinDetails(parts) {
-  return parts.filter(Boolean).join(' · ');
+function buildQuantityColumn({ t, formatters }) {
+  return {
+    label: t('report.quantity'),
+    width: 48,
+    isNumeric: true,
+    getCell: ({ quantity }) => ({ text: formatters.formatNumber(quantity) }),
+  };
 }
 
-function buildSaleTable(summary, { t, formatters }) {
-  const { formatMoney, formatAmount, formatGain, formatDate } = formatters;
+function buildCostColumn(totalCents, { t, formatters }) {
+  function describeCost({ item, quantity }) {
+    if (!hasKnownCost(item)) {
+      return t('report.unknownCost');
+    }
+    return (
+      describeCostConversion(item, quantity, formatters) ??
+      `${formatters.formatNumber(quantity)} × ${formatUnitCost(item, quantity, formatters)}`
+    );
+  }
+
+  return {
+    label: t('report.cost'),
+    detailLabel: t('tax.feesIncluded'),
+    width: 132,
+    isNumeric: true,
+    getCell: (row) => ({ text: formatters.formatMoney(row.costCents), detail: describeCost(row) }),
+    total: { text: formatters.formatMoney(totalCents) },
+  };
+}
+
+function buildSaleTable(summary, localization) {
+  const { t, formatters } = localization;
+  const { formatMoney, formatGain, formatDate } = formatters;
   const getGainCell = ({ gainCents }) => ({
     text: formatGain({ gainCents }),
     color: getGainColor(gainCents),
   });
   const columns = [
-    buildDateColumn({ t, formatters }),
+    buildDateColumn(localization),
     {
       label: t('tax.columns.item'),
       getCell: ({ sale, item, hasProofOfCost }) => ({
-        text: `${sale.quantity} × ${item.name}`,
+        text: item.name,
         color: hasProofOfCost ? null : 'warning',
         detail: joinDetails([
           `${t(`common.origins.${item.origin}`)} ${formatDate(item.purchaseDate)}`,
@@ -88,54 +124,40 @@ function buildSaleTable(summary, { t, formatters }) {
         ]),
       }),
     },
+    buildQuantityColumn(localization),
     {
       ...AMOUNT_COLUMN,
       label: t('tax.proceeds'),
       getCell: ({ sale, proceedsCents }) => ({
         text: formatMoney(proceedsCents),
-        detail: describeConversion(sale.proceeds, sale, formatters),
+        detail: describeProceedsConversion(sale, formatters),
       }),
       total: { text: formatMoney(summary.proceedsCents) },
     },
+    buildCostColumn(summary.costBasisCents, localization),
     {
       ...AMOUNT_COLUMN,
-      label: t('report.cost'),
-      getCell: ({ sale, item, costCents }) => ({
-        text: formatMoney(costCents),
-        detail: hasKnownCost(item)
-          ? `${sale.quantity} × ${formatAmount(calculateUnitCostEur(item), 'EUR')}`
-          : t('report.unknownCost'),
-      }),
-      total: { text: formatMoney(summary.costBasisCents) },
+      label: t('tax.gainOrLoss'),
+      getCell: getGainCell,
+      total: getGainCell(summary),
     },
-    { ...AMOUNT_COLUMN, label: t('tax.gain'), getCell: getGainCell, total: getGainCell(summary) },
   ];
   return { title: t('tax.sales'), columns, rows: summary.saleRows };
 }
 
-function buildPurchaseTable(summary, { t, formatters }) {
+function buildPurchaseTable(summary, localization) {
+  const { t } = localization;
   const columns = [
-    buildDateColumn({ t, formatters }),
+    buildDateColumn(localization),
     {
       label: t('tax.columns.item'),
       getCell: ({ item }) => ({
-        text: `${item.quantity} × ${item.name}`,
+        text: item.name,
         detail: joinDetails([item.seller, describeProofOfCost(item, t)]),
       }),
     },
-    {
-      ...AMOUNT_COLUMN,
-      label: t('report.cost'),
-      getCell: ({ item, costCents }) => ({
-        text: formatters.formatMoney(costCents),
-        detail: describeConversion(
-          item.unitPrice * item.quantity + item.totalFees,
-          item,
-          formatters,
-        ),
-      }),
-      total: { text: formatters.formatMoney(summary.purchasesCents) },
-    },
+    buildQuantityColumn(localization),
+    buildCostColumn(summary.purchasesCents, localization),
   ];
   return { title: t('tax.purchases'), columns, rows: summary.purchaseRows };
 }

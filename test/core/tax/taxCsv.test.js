@@ -1,13 +1,13 @@
 import Papa from 'papaparse';
 import { buildTaxCsv } from '../../../core/tax/taxCsv.js';
-import { calculateTaxSummary } from '../../../core/tax/taxSummary.js';
+import { calculateDetailedTaxSummary } from '../../../core/tax/taxSummary.js';
 import { createI18n } from '../../../src/i18n/createI18n.js';
 import { buildItem, buildSale } from '../../support/builders.js';
 
 function buildItalianCsv(itemOverrides) {
   const item = buildItem(itemOverrides);
   const sales = [buildSale({ itemId: item.id, proceeds: 450.5 })];
-  const summary = calculateTaxSummary({ items: [item], sales, year: 2026 });
+  const summary = calculateDetailedTaxSummary({ items: [item], sales, year: 2026 });
   return buildTaxCsv(summary, { t: createI18n('it').t, language: 'it' });
 }
 
@@ -21,9 +21,9 @@ test('starts with the byte order mark and semicolons that Italian Excel expects'
 
 test('amounts are numbers with a decimal comma, losses included', () => {
   expect(readFirstRecord(buildItalianCsv())).toMatchObject({
-    'Incasso (EUR)': '450,5',
+    'Corrispettivo (EUR)': '450,5',
     'Costo (EUR)': '500',
-    'Guadagno (EUR)': '-49,5',
+    'Plus/minusvalenza (EUR)': '-49,5',
   });
 });
 
@@ -47,5 +47,5 @@ test('includes the estimate without proof of cost', () => {
 });
 
 test('ends with the assumptions and the disclaimer', () => {
-  expect(buildItalianCsv()).toMatch(/LIFO[^]+non consulenza finanziaria o fiscale\.$/);
+  expect(buildItalianCsv()).toMatch(/LIFO[^]+non una consulenza finanziaria o fiscale\.$/);
 });

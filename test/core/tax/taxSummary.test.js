@@ -1,13 +1,14 @@
 import { execFileSync } from 'node:child_process';
 import fc from 'fast-check';
-import { calculateTaxSummary, listTaxYears } from '../../../core/tax/taxSummary.js';
+import { calculateTaxSummary } from '../../../core/index.js';
+import { calculateDetailedTaxSummary, listTaxYears } from '../../../core/tax/taxSummary.js';
 import { buildItem, buildSale } from '../../support/builders.js';
 
 /** Summarizes 2026 for five sovereigns bought at €500 and the given sales of them. */
 function summarizeSales(saleOverrides, itemOverrides = {}) {
   const item = buildItem({ quantity: 5, ...itemOverrides });
   const sales = saleOverrides.map((overrides) => buildSale({ itemId: item.id, ...overrides }));
-  return calculateTaxSummary({ items: [item], sales, year: 2026 });
+  return calculateDetailedTaxSummary({ items: [item], sales, year: 2026 });
 }
 
 const GAIN_AND_LOSS = [{ quantity: 2, proceeds: 1400 }, { proceeds: 450 }];
@@ -44,7 +45,7 @@ test.each(['Pacific/Kiritimati', 'Europe/Rome', 'Pacific/Pago_Pago'])(
       year: 2026,
     };
     const script = `
-      import { calculateTaxSummary } from './core/tax/taxSummary.js';
+      import { calculateTaxSummary } from './core/index.js';
       console.log(JSON.stringify(calculateTaxSummary(${JSON.stringify(input)})));`;
 
     const output = execFileSync(process.execPath, ['--input-type=module', '--eval', script], {
@@ -106,14 +107,26 @@ test.each([{ invoiceNumber: '214/2020' }, { documentId: 'invoice-1' }])(
   },
 );
 
-test('accepts records without their optional fields', () => {
+test('returns exactly the five totals for records without their optional fields', () => {
   const summary = calculateTaxSummary({
     items: [{ id: 'coin', quantity: 2, unitPrice: 500, purchaseDate: '2026-01-05' }],
     sales: [{ itemId: 'coin', quantity: 1, proceeds: 1500, date: '2026-06-01' }],
     year: 2026,
   });
 
-  expect(summary).toMatchObject({ purchasesCents: 100_000, taxCents: 26_000 });
+  expect(summary).toStrictEqual({
+    purchasesCents: 100_000,
+    proceedsCents: 150_000,
+    costBasisCents: 50_000,
+    gainCents: 100_000,
+    taxCents: 26_000,
+  });
+});
+
+test('an item without a purchaseDate has a cost but is no purchase of the year', () => {
+  const summary = summarizeSales([{ proceeds: 1500 }], { purchaseDate: undefined });
+
+  expect(summary).toMatchObject({ purchasesCents: 0, taxCents: 26_000 });
 });
 
 test('lists the sales in date order', () => {

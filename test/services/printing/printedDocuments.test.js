@@ -24,10 +24,12 @@ function buildSoldPortfolio(itemOverrides) {
 }
 
 describe('the report', () => {
-  test('lists an item with its cost, sale value and gain', () => {
+  test('lists an item with its weight, fineness, cost, values and gain', () => {
     const text = extractText(renderReportHtml({ items: [buildItem()] }));
 
-    expect(text).toContain('Sovereign 14 Mar 2024 1 7.32 €500.00 €710.04 +€210.04 +42.0%');
+    expect(text).toContain(
+      'Sovereign 14 Mar 2024 1 7.32 916.7‰ €500.00 €710.04 €732.00 +€210.04 +42.0%',
+    );
   });
 
   test('states the gold price and the time of its quote', () => {
@@ -83,7 +85,7 @@ describe('the report', () => {
   test('ends the table with the sum of its rows', () => {
     const text = extractText(renderReportHtml({ items: buildNumberedItems(140) }));
 
-    expect(text).toContain('Total 140 1,024.80 €70,000.00 €99,405.60 +€29,405.60');
+    expect(text).toContain('Total 140 1,024.80 €70,000.00 €99,405.60 €102,480.00 +€29,405.60');
   });
 
   test('omits every cost and gain on request', () => {
@@ -102,6 +104,22 @@ describe('the tax summary', () => {
     const text = extractText(renderTaxHtml(buildSoldPortfolio({ totalFees: 10 })));
 
     expect(text).toContain('€700.00 €505.00 1 × €505.00 +€195.00');
+  });
+
+  test('shows a unit cost with enough decimals to multiply out', () => {
+    const item = buildItem({ quantity: 3, totalFees: 10, purchaseDate: '2026-01-05' });
+
+    const text = extractText(renderTaxHtml({ items: [item], sales: [] }));
+
+    expect(text).toContain('€1,510.00 3 × €503.3333');
+  });
+
+  test('shows the conversion of a cost paid in dollars', () => {
+    const dollars = { currency: 'USD', currencyUnitsPerEur: 1.25 };
+
+    const text = extractText(renderTaxHtml(buildSoldPortfolio(dollars)));
+
+    expect(text).toContain('€400.00 $500.00 ÷ 1.25');
   });
 
   test('shows the estimate without proof of cost', () => {
