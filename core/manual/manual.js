@@ -1,5 +1,3 @@
-// An article is `{ id, title, body, keywords, questions }`. The last two hold the words and phrases
-// with which users ask about it; they are searched but never shown.
 import { ENGLISH_ARTICLES } from './englishArticles.js';
 import { ITALIAN_ARTICLES } from './italianArticles.js';
 
@@ -16,6 +14,7 @@ export const ARTICLE_IDS_BY_SECTION = {
 
 export const ARTICLE_IDS = Object.values(ARTICLE_IDS_BY_SECTION).flat();
 
+/** Returns `{ id, title, body }`. */
 export function getArticle(language, articleId) {
   return { id: articleId, ...ARTICLES_BY_LANGUAGE[language][articleId] };
 }

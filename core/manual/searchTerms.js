@@ -1,48 +1,72 @@
 import { stemmer as stemEnglishWord } from '@orama/stemmers/english';
 import { stemmer as stemItalianWord } from '@orama/stemmers/italian';
-import { stopwords as ENGLISH_STOP_WORDS } from '@orama/stopwords/english';
-import { stopwords as ITALIAN_STOP_WORDS } from '@orama/stopwords/italian';
+import SearchableMap from 'minisearch/SearchableMap';
 import { splitWords } from '../text/splitWords.js';
+import synonymGroups from './searchData/synonyms.json' with { type: 'json' };
 
-function createWordSet(...texts) {
-  return new Set(texts.flatMap(splitWords));
+const STEMMERS_BY_LANGUAGE = { en: stemEnglishWord, it: stemItalianWord };
+const SYNONYM_GROUP_PREFIX = '#';
+const MIN_LENGTH_FOR_ONE_TYPO = 5;
+const MIN_LENGTH_FOR_TWO_TYPOS = 9;
+
+export function isSynonymGroup(term) {
+  return term.startsWith(SYNONYM_GROUP_PREFIX) && !isBigram(term);
 }
 
-// The kind of coin or bar says nothing about the topic, so all of them count as one word.
-const ITEM_WORDS = createWordSet(
-  'coin coins bar bars ingot ingots sovereign sovereigns krugerrand krugerrands marengo marenghi',
-  'moneta monete lingotto lingotti lingottino lingottini sterlina sterline',
-);
+export function isBigram(term) {
+  return term.includes(' ');
+}
 
-// A modifier is too common to match alone, so it counts only in a pair: "where sell", "not arrive".
-const LANGUAGE_RULES = {
-  en: {
-    stemWord: stemEnglishWord,
-    stopWords: createWordSet(...ENGLISH_STOP_WORDS, 'a gold app zecchino want need please just'),
-    modifiers: createWordSet(
-      'where who why should not cannot only up down more much many one two',
-      'get got keep make put take go see show say know use done like way thing something every',
-    ),
-  },
-  it: {
-    stemWord: stemItalianWord,
-    stopWords: createWordSet(
-      ...ITALIAN_STOP_WORDS,
-      'oro app zecchino posso può voglio vorrei cosa',
-    ),
-    modifiers: createWordSet(
-      'dove chi perché non quanto quante devo più solo due tre dopo già ogni stesso',
-      'fare fammi avere vedere tenere tengo usare dire dato via modo serve',
-    ),
-  },
-};
+/** The percent sign counts as a word, whose stem is the same in both languages. */
+function listWords(text) {
+  return splitWords(text.replace(/%/g, ' percent '));
+}
 
-/** Returns the stem of each significant word of `text`, and each pair of adjacent ones. */
-export function listSearchTerms(language, text) {
-  const { stemWord, stopWords, modifiers } = LANGUAGE_RULES[language];
-  const words = splitWords(text).filter((word) => modifiers.has(word) || !stopWords.has(word));
-  const stems = words.map((word) => (ITEM_WORDS.has(word) ? 'coin' : stemWord(word)));
-  const unigrams = stems.filter((stem, index) => !modifiers.has(words[index]));
-  const bigrams = stems.slice(1).map((stem, index) => `${stems[index]} ${stem}`);
-  return [...unigrams, ...bigrams];
+function getMaxEditDistance(word) {
+  if (word.length < MIN_LENGTH_FOR_ONE_TYPO || /\d/.test(word)) {
+    return 0;
+  }
+  return word.length < MIN_LENGTH_FOR_TWO_TYPOS ? 1 : 2;
+}
+
+/**
+ * Returns a function from a sentence to its search terms: stems, synonym groups and bigrams.
+ * "my coins" gives "my", "coin", "#item" and "my #item". A word whose stem is in neither
+ * `corpusText` nor a synonym group is replaced with the closest word that is, if any is close.
+ */
+export function createTokenizer(language, corpusText) {
+  const stemWord = STEMMERS_BY_LANGUAGE[language];
+  const groupsByWord = new Map(
+    Object.entries(synonymGroups).flatMap(([name, wordsByLanguage]) =>
+      listWords(wordsByLanguage[language]).map((word) => [word, SYNONYM_GROUP_PREFIX + name]),
+    ),
+  );
+  const knownWords = new Set([...groupsByWord.keys(), ...listWords(corpusText)]);
+  const stemsByWord = new Map([...knownWords].map((word) => [word, stemWord(word)]));
+  const knownStems = new Set(stemsByWord.values());
+  const dictionary = SearchableMap.from(stemsByWord);
+  const getStem = (word) => stemsByWord.get(word) ?? stemWord(word);
+  const groupsByStem = new Map([...groupsByWord].map(([word, group]) => [getStem(word), group]));
+
+  function correctSpelling(word) {
+    if (knownStems.has(getStem(word))) {
+      return word;
+    }
+    const [closestMatch] = [...dictionary.fuzzyGet(word, getMaxEditDistance(word))]
+      .map(([knownWord, [, editDistance]]) => ({ knownWord, editDistance }))
+      .sort((left, right) => left.editDistance - right.editDistance);
+    return closestMatch?.knownWord ?? word;
+  }
+
+  /** The exact word takes precedence, because "account" and "accountant" share a stem. */
+  function findGroup(word) {
+    return groupsByWord.get(word) ?? groupsByStem.get(getStem(word));
+  }
+
+  return function tokenizeSentence(sentence) {
+    const words = listWords(sentence).map(correctSpelling);
+    const tokens = words.map((word) => findGroup(word) ?? getStem(word));
+    const bigrams = tokens.slice(1).map((token, index) => `${tokens[index]} ${token}`);
+    return [...new Set([...words.map(getStem), ...tokens, ...bigrams])];
+  };
 }

@@ -1,11 +1,17 @@
 import { ENGLISH_ARTICLES } from '../../core/manual/englishArticles.js';
 import { ITALIAN_ARTICLES } from '../../core/manual/italianArticles.js';
-import { ARTICLE_IDS } from '../../core/manual/manual.js';
+import { ARTICLE_IDS, listArticles } from '../../core/manual/manual.js';
+import englishPhrases from '../../core/manual/searchData/englishPhrases.json' with { type: 'json' };
+import italianPhrases from '../../core/manual/searchData/italianPhrases.json' with { type: 'json' };
 import { searchManual } from '../../core/manual/searchManual.js';
+import { LANGUAGES } from '../../core/settings/settings.js';
+import { splitWords } from '../../core/text/splitWords.js';
 import { messages as englishMessages } from '../../src/i18n/en/tools.js';
 import { messages as italianMessages } from '../../src/i18n/it/tools.js';
+import * as heldOutQuestionSets from '../benchmarks/heldOutQuestions.js';
 
-// Model-written and model-labelled. The manual's keywords were tuned until these passed.
+// Model-written and model-labelled. They guard against regressions; the benchmark scores the search
+// on held-out questions.
 const EVERYDAY_QUESTIONS = [
   ['en', 'I just bought three sovereigns, where do I put them?', 'addItem'],
   ['en', 'Why am I already in the red on something I got yesterday?', 'gain'],
@@ -49,6 +55,24 @@ test('a misspelled word still finds its article', () => {
   expect(searchManual('en', 'fingerprnt')[0].id).toBe('lock');
 });
 
+test('a synonym that no article uses finds its article', () => {
+  expect(searchManual('it', 'Mi hanno scippato')[0].id).toBe('signIn');
+});
+
+test.each([
+  ['en', 'Ho dimenticato la password', 'Password and two-step verification'],
+  ['it', 'How do I cancel my subscription?', 'Premium e la prova gratuita'],
+  ['en', 'impronta', 'PIN and fingerprint'],
+])('in %s, "%s" in the other language finds "%s"', (language, question, expectedTitle) => {
+  expect(searchManual(language, question)[0].title).toBe(expectedTitle);
+});
+
+test.each(LANGUAGES)('in %s, each title finds its own article first', (language) => {
+  const foundIds = listArticles(language).map(({ title }) => searchManual(language, title)[0].id);
+
+  expect(foundIds).toEqual(ARTICLE_IDS);
+});
+
 test.each([
   ['en', 'Who won the match?'],
   ['it', 'Come si fanno le lasagne?'],
@@ -58,8 +82,23 @@ test.each([
 });
 
 test.each([
-  ['English', ENGLISH_ARTICLES],
-  ['Italian', ITALIAN_ARTICLES],
-])('the %s manual has exactly the articles of the table of contents', (languageName, articles) => {
-  expect(Object.keys(articles).sort()).toEqual([...ARTICLE_IDS].sort());
+  ['English articles', ENGLISH_ARTICLES],
+  ['Italian articles', ITALIAN_ARTICLES],
+  ['English search phrases', englishPhrases],
+  ['Italian search phrases', italianPhrases],
+])('the %s have exactly the ids of the table of contents', (description, entriesById) => {
+  expect(Object.keys(entriesById).sort()).toEqual([...ARTICLE_IDS].sort());
+});
+
+test('no held-out question is indexed', () => {
+  const normalizeQuestion = (question) => splitWords(question).join(' ');
+  const indexedQuestions = [englishPhrases, italianPhrases]
+    .flatMap(Object.values)
+    .flatMap(({ questions }) => questions.map(normalizeQuestion));
+
+  const leakedQuestions = Object.values(heldOutQuestionSets)
+    .flat()
+    .filter(([, question]) => indexedQuestions.includes(normalizeQuestion(question)));
+
+  expect(leakedQuestions).toEqual([]);
 });
