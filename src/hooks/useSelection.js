@@ -1,4 +1,5 @@
 import { useCallback, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useServices } from './useServices.js';
 
 /**
@@ -14,6 +15,8 @@ export function useSelection(visibleItems, isInitiallySelected = false) {
   const toggleItem = useCallback(
     (id) => {
       haptics.playSelection();
+      // A search keyboard would cover the selection's actions.
+      Keyboard.dismiss();
       setSelectedIds((previousIds) => {
         const ids = new Set(previousIds);
         return ids.delete(id) ? ids : ids.add(id);

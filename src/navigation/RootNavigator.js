@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { usePendingLink } from '../hooks/usePendingLink.js';
 import { useSession } from '../hooks/useSession.js';
 import { useTheme } from '../theme/theme.js';
@@ -14,6 +15,7 @@ import { PREMIUM_ROUTES } from './routes/premiumRoutes.js';
 import { SYNC_ROUTES } from './routes/syncRoutes.js';
 import { TOOL_ROUTES } from './routes/toolRoutes.js';
 import { WIDGET_ROUTES } from './routes/widgetRoutes.js';
+import { STACK_OPTIONS } from './screenOptions.js';
 
 const Stack = createNativeStackNavigator();
 
@@ -33,6 +35,7 @@ const SIGNED_IN_ROUTES = {
 export function RootNavigator() {
   const { status, endReason } = useSession();
   const { colors, isDark } = useTheme();
+  const isMotionReduced = useReducedMotion();
   const [isReady, setIsReady] = useState(false);
   usePendingLink(isReady);
   const routes = status === 'signedIn' ? SIGNED_IN_ROUTES : getSignInRoutes(status, endReason);
@@ -44,10 +47,16 @@ export function RootNavigator() {
       onReady={() => setIsReady(true)}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+        screenOptions={{ ...STACK_OPTIONS, contentStyle: { backgroundColor: colors.background } }}
       >
-        {Object.entries(routes).map(([name, route]) => (
-          <Stack.Screen key={name} name={name} navigationKey={status} {...route} />
+        {Object.entries(routes).map(([name, { options, ...route }]) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            navigationKey={status}
+            options={isMotionReduced ? { ...options, animation: 'fade' } : options}
+            {...route}
+          />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

@@ -40,7 +40,7 @@ function IosDateTimePicker({ title, value, onConfirm, onClose, ...pickerProps })
   }
 
   return (
-    <Sheet isOpen title={title} onClose={onClose}>
+    <Sheet isOpen title={title} canDragContent={false} onClose={onClose}>
       <NativeDateTimePicker
         display="spinner"
         locale={i18n.language === 'it' ? 'it-IT' : 'en-GB'}

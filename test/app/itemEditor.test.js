@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { selectItems } from '../../src/store/portfolioSelectors.js';
 import { buildItem, buildSale } from '../support/builders.js';
 import { fillField, pickDate, pressButton, pressByRole } from '../support/interactions.js';
@@ -57,6 +58,23 @@ test('saves a custom item from its gross weight and karats', async () => {
   await fillField('Price for one', '900');
 
   expect(await saveItem(services)).toMatchObject({ name: 'Bracelet', fineGoldGrams: 15 });
+});
+
+test('the return key moves from the gross weight to the next field', async () => {
+  await openNewItem('Custom');
+
+  fireEvent(screen.getByLabelText('Gross weight'), 'submitEditing');
+
+  expect(KeyboardController.setFocusTo).toHaveBeenCalledWith('next');
+});
+
+test('the number pad of the price has a Done button', async () => {
+  await openNewItem('Sovereign');
+
+  expect(screen.getByLabelText('Price for one')).toHaveProp(
+    'inputAccessoryViewButtonLabel',
+    'Done',
+  );
 });
 
 test('gives each invalid field its own message and keeps the typed text', async () => {

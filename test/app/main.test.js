@@ -1,4 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
+import { getItemLink } from '../../core/links/links.js';
+import { endSession } from '../../src/services/session/session.js';
+import { buildItem } from '../support/builders.js';
 import { pressButton, pressByRole } from '../support/interactions.js';
 import { renderApp } from '../support/renderApp.js';
 
@@ -30,4 +33,28 @@ test('the back button returns from another tab to the Dashboard', async () => {
   await act(async () => backButton.press());
 
   expect(screen.getByRole('tab', { name: 'Dashboard' })).toBeSelected();
+});
+
+test('a sheet closes when a link opens another screen', async () => {
+  const item = buildItem();
+  const { links } = await renderApp({ items: [item] });
+  await pressButton('Add');
+
+  await act(async () => links.receiveUrl(getItemLink(item.id)));
+
+  expect(screen.queryByText('Add gold', { includeHiddenElements: true })).toBeNull();
+});
+
+test('a confirmation closes when the session ends', async () => {
+  const item = buildItem();
+  const services = await renderApp({
+    items: [item],
+    route: { name: 'ItemDetail', params: { itemId: item.id } },
+  });
+  await pressButton('More actions');
+  await pressButton('Delete item');
+
+  await act(() => endSession(services));
+
+  expect(screen.queryByText('Delete “Sovereign”?')).toBeNull();
 });

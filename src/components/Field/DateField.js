@@ -13,7 +13,7 @@ function createLocalNoon(date) {
 }
 
 /** Picks a calendar date up to today. `value` is a `YYYY-MM-DD` string or null. */
-export function DateField({ label, value, minimumDate = EARLIEST_DATE, error, onChange }) {
+export function DateField({ label, value, error, onChange }) {
   const { t } = useTranslation();
   const { DateTimePicker } = useServices();
   const { formatDate } = useFormatters();
@@ -33,7 +33,7 @@ export function DateField({ label, value, minimumDate = EARLIEST_DATE, error, on
           mode="date"
           title={label}
           value={createLocalNoon(value ?? today)}
-          minimumDate={createLocalNoon(minimumDate)}
+          minimumDate={createLocalNoon(EARLIEST_DATE)}
           maximumDate={createLocalNoon(today)}
           onConfirm={(date) => onChange(getLocalDate(date.getTime()))}
           onClose={picker.close}

@@ -16,6 +16,7 @@ export function MoneyFields({ form, name, onChangeCurrency, ...amountProps }) {
         error={form.getFieldError(name) ?? form.getFieldError('currency')}
         unit={currency ?? t('common.choose')}
         unitLabel={t('money.currency')}
+        hasNextField={currency === 'USD'}
         onPressUnit={currencySheet.open}
         {...amountProps}
       />

@@ -51,6 +51,7 @@ export function AcquisitionFields({ form, fields }) {
           label={t(`itemFields.${wording}.seller`)}
           placeholder={t('common.optional')}
           autoCapitalize="words"
+          hasNextField
           {...form.getInputProps('seller')}
         />
         <TextField

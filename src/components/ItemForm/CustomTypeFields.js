@@ -18,6 +18,7 @@ export function CustomTypeFields({ form, fields }) {
       <TextField
         label={t('itemFields.name')}
         placeholder={t('itemForm.namePlaceholder')}
+        hasNextField
         {...form.getInputProps('name')}
       />
       <FieldPair>
@@ -26,6 +27,7 @@ export function CustomTypeFields({ form, fields }) {
           unit={WEIGHT_UNIT_SYMBOLS[form.values.weightUnit]}
           unitLabel={t('itemForm.weightUnit')}
           onPressUnit={unitSheet.open}
+          hasNextField
           {...form.getInputProps('grossWeightGrams')}
         />
         <DecimalField

@@ -27,17 +27,21 @@ export function ExtraFields({ form }) {
   }
   return (
     <>
-      {isPreset && <TextField label={t('itemFields.name')} {...form.getInputProps('name')} />}
+      {isPreset && (
+        <TextField label={t('itemFields.name')} hasNextField {...form.getInputProps('name')} />
+      )}
       <DecimalField
         label={t('itemFields.totalFees')}
         placeholder={t('common.optional')}
         hint={t('itemForm.feesHint')}
         unit={form.values.currency}
+        hasNextField
         {...form.getInputProps('totalFees')}
       />
       <TextField
         label={t('itemFields.storageLocation')}
         placeholder={t('common.optional')}
+        hasNextField
         {...form.getInputProps('storageLocation')}
       />
       <TextField

@@ -41,7 +41,8 @@ export function useItemForm({
 
   const fields = parseValues(form.values);
   const errors = validateValues(form.values);
-  const canBeValued = VALUATION_FIELDS.every((field) => !errors[field]);
+  const canBeValued =
+    fields.quantity > quantitySold && VALUATION_FIELDS.every((field) => !errors[field]);
   const value = useItemValue(
     canBeValued ? { ...fields, quantityRemaining: fields.quantity - quantitySold } : null,
   );

@@ -35,6 +35,7 @@ export function Screen({
           ref={scrollRef}
           bottomOffset={(footer ? footerHeight - insets.bottom : 0) + SPACING.xxl + SPACING.md}
           keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="interactive"
           refreshControl={refreshControl}
           contentContainerStyle={[
             styles.content,

@@ -1,40 +1,55 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackHandler } from '../../hooks/useBackHandler.js';
-import { useAppTheme } from '../../hooks/usePreferences.js';
+import { useRouteChangeHandler } from '../../hooks/useRouteChangeHandler.js';
 import { SPACING } from '../../theme/tokens.js';
 import { AppText } from '../AppText/AppText.js';
 import { IconButton } from '../Button/IconButton.js';
 import { Row } from '../Layout/Layout.js';
-import { styles } from './styles.js';
+import { useStyles } from './styles.js';
+
+// The library's own backdrop, background and handle have English accessibility labels and hints.
+// Screen readers use the close button instead.
 
 function Backdrop(props) {
-  const { t } = useTranslation();
   return (
     <BottomSheetBackdrop
       {...props}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
-      accessibilityLabel={t('common.dismiss')}
-      accessibilityHint=""
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
     />
   );
+}
+
+function Background({ style }) {
+  const styles = useStyles();
+  return <View style={[style, styles.background]} />;
+}
+
+function Handle() {
+  const styles = useStyles();
+  return <View style={styles.handle} />;
 }
 
 /**
  * A bottom sheet sized to its content. Its children render in a portal at the app's root, so they
  * get no context from the screen, navigation hooks included. Text entry belongs on a screen.
+ * Set `canDragContent` to false for content that handles vertical drags itself.
  */
-export function Sheet({ isOpen, title, onClose, children }) {
+export function Sheet({ isOpen, title, canDragContent = true, onClose, children }) {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modalRef = useRef(null);
   const isPresentedRef = useRef(false);
   useBackHandler(isOpen, onClose);
+  useRouteChangeHandler(isOpen, onClose);
 
   useEffect(() => {
     if (isOpen) {
@@ -58,12 +73,14 @@ export function Sheet({ isOpen, title, onClose, children }) {
       stackBehavior="push"
       topInset={insets.top + SPACING.xl}
       backdropComponent={Backdrop}
-      backgroundStyle={[styles.background, { backgroundColor: colors.surface }]}
-      handleIndicatorStyle={{ backgroundColor: colors.outline }}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      enableContentPanningGesture={canDragContent}
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView
         aria-modal
+        onAccessibilityEscape={onClose}
         contentContainerStyle={{ ...styles.content, paddingBottom: insets.bottom + SPACING.lg }}
       >
         <Row gap="md">

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { THEMES, ThemeContext } from '../../theme/theme.js';
@@ -9,6 +10,7 @@ import { styles } from './styles.js';
 
 // Clears the bottom bar and a screen's footer button.
 const BOTTOM_OFFSET = 92;
+const NO_ANIMATION = { type: 'timing', duration: 0 };
 
 function renderToast({ isVisible, text1, props: { isError, actionLabel, onAction }, hide }) {
   function handleAction() {
@@ -34,8 +36,10 @@ const TOAST_CONFIG = { message: renderToast };
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   return (
     <Toast
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
       config={TOAST_CONFIG}
       type="message"
       position="bottom"

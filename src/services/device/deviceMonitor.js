@@ -17,6 +17,8 @@ function updateLanguage({ store, locale }) {
 /** Mirrors the clock, language, connectivity, foreground state and incoming links in the store. */
 export function startDeviceMonitor(services) {
   const { store, network, appState, links } = services;
+  // Android can recreate the activity on the same store, and sends 'active' before this subscribes.
+  store.dispatch(deviceChanged({ isForeground: true }));
   return combineStopFunctions([
     network.observeConnectivity((isOnline) => store.dispatch(deviceChanged({ isOnline }))),
     appState.observeStatus((status) =>
