@@ -1,11 +1,16 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { DEFAULT_SETTINGS } from '../../core/settings/settings.js';
 import { PREFERENCES_KEY } from '../../src/services/device/preferences.js';
 import { buildItem } from '../support/builders.js';
 import { fillField, pressButton, pressByRole } from '../support/interactions.js';
 import { renderApp } from '../support/renderApp.js';
 
-function renderSettings() {
-  return renderApp({ items: [buildItem()], route: { name: 'Main', params: { tab: 'settings' } } });
+function renderSettings(scenario) {
+  return renderApp({
+    items: [buildItem()],
+    route: { name: 'Main', params: { tab: 'settings' } },
+    ...scenario,
+  });
 }
 
 test.each([
@@ -28,6 +33,46 @@ test('rejects a spread above 50%', async () => {
   await pressButton('Save');
 
   expect(screen.getByText('Enter a percentage from 0 to 50.')).toBeOnTheScreen();
+});
+
+test('saving one spread keeps a change that another device made to the others', async () => {
+  const { backend } = await renderApp({ route: { name: 'Spreads' } });
+  const settings = { ...DEFAULT_SETTINGS, sellSpreadPctByGroup: { bar: 1 }, updatedAt: 1 };
+  await act(async () => backend.records.writeRecords({ settings }));
+
+  await fillField('Buy spread', '7');
+  await pressButton('Save');
+
+  await waitFor(() => expect(backend.records.getRecords().settings.defaultBuySpreadPct).toBe(7));
+  expect(backend.records.getRecords().settings.sellSpreadPctByGroup).toEqual({ bar: 1 });
+});
+
+describe('before the first sync', () => {
+  const scenario = { isSyncPending: true, settings: { defaultSellSpreadPct: 8, currency: 'USD' } };
+
+  test('the spreads form waits for the spreads of the account', async () => {
+    const { backend } = await renderApp({ ...scenario, route: { name: 'Spreads' } });
+
+    await act(async () => backend.records.writeRecords({}));
+
+    expect(await screen.findByLabelText('Sell spread')).toHaveDisplayValue('8');
+  });
+
+  test('Settings shows no default in place of a setting of the account', async () => {
+    await renderSettings(scenario);
+
+    expect(screen.queryByText(/Sell 3%|Euro/)).toBeNull();
+  });
+
+  test('a choice that equals the default reaches the account', async () => {
+    const { backend } = await renderSettings(scenario);
+
+    await pressButton(/Currency/);
+    await pressByRole('radio', 'Euro');
+    await act(async () => backend.records.writeRecords({}));
+
+    await waitFor(() => expect(backend.records.getRecords().settings.currency).toBe('EUR'));
+  });
 });
 
 test('the USD setting converts totals at the live rate', async () => {

@@ -4,12 +4,14 @@ import { ListRow } from '../../components/ListRow/ListRow.js';
 import { OptionSheet } from '../../components/Sheet/OptionSheet.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useDisclosure } from '../../hooks/useDisclosure.js';
+import { useIsPortfolioLoaded } from '../../hooks/usePortfolio.js';
 import { useLanguagePreference, usePreference } from '../../hooks/usePreferences.js';
 import { useSettings } from '../../hooks/useSettings.js';
 
 export function CurrencyRow() {
   const { t } = useTranslation();
   const { settings, updateSettings } = useSettings();
+  const isLoaded = useIsPortfolioLoaded();
   const currencyChange = useAsyncAction((currency) => updateSettings({ currency }));
   const options = DISPLAY_CURRENCIES.map((value) => ({
     value,
@@ -20,7 +22,7 @@ export function CurrencyRow() {
       icon="currency-eur"
       title={t('settings.currency')}
       options={options}
-      value={settings.currency}
+      value={isLoaded ? settings.currency : null}
       onSelect={currencyChange.run}
     />
   );
@@ -72,7 +74,7 @@ function OptionRow({ icon, title, options, value, onSelect }) {
       <ListRow
         icon={icon}
         title={title}
-        value={options.find((option) => option.value === value).label}
+        value={options.find((option) => option.value === value)?.label}
         onPress={sheet.open}
       />
       <OptionSheet

@@ -6,6 +6,7 @@ import { TabScreen } from '../../components/Screen/TabScreen.js';
 import { SectionTitle } from '../../components/SectionTitle/SectionTitle.js';
 import { SignOutRow } from '../../components/SignOutRow/SignOutRow.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
+import { useIsPortfolioLoaded } from '../../hooks/usePortfolio.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
 import { CurrencyRow, LanguageRow, ThemeRow } from './PreferenceRows.js';
@@ -14,6 +15,7 @@ export function SettingsScreen() {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
   const { settings } = useSettings();
+  const isLoaded = useIsPortfolioLoaded();
   const { status: syncStatus } = useSyncStatus();
   const spreadsSummary = t('settings.spreadsSummary', {
     sell: formatPercent(settings.defaultSellSpreadPct, { fractionDigits: 2 }),
@@ -29,7 +31,7 @@ export function SettingsScreen() {
         <RouteRow
           icon="percent-outline"
           title={t('settings.spreads')}
-          subtitle={spreadsSummary}
+          subtitle={isLoaded && spreadsSummary}
           routeName="Spreads"
         />
         <CurrencyRow />

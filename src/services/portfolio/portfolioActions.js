@@ -1,8 +1,11 @@
 // Each action resolves once its mutation is on disk, online or offline.
+import { AppError } from '../../../core/errors/appError.js';
 import { ITEM_FIELD_DEFAULTS, pickFields } from '../../../core/items/item.js';
 import { canDeleteItem } from '../../../core/sync/itemMutations.js';
 import { getChangedFields } from '../../../core/sync/mutationResults.js';
-import { selectItems, selectSettings } from '../../store/portfolioSelectors.js';
+import { applyCreateSale } from '../../../core/sync/saleMutations.js';
+import { selectItems, selectRecords, selectSettings } from '../../store/portfolioSelectors.js';
+import { selectIsPortfolioLoaded } from '../../store/replicaSlice.js';
 
 /** Resolves to the new item's id. */
 export async function addItem({ mutationQueue, createId }, fields) {
@@ -42,10 +45,29 @@ export async function recordSale(services, itemId, fields, saleId = services.cre
   await services.mutationQueue.enqueueMutation('createSale', { saleId, itemId, fields });
 }
 
-/** Records the sales of one payment. Their ids derive from `paymentId`, so a retry repeats none. */
+/**
+ * Records the sales of one payment, or none if one of them is invalid. Their ids derive from
+ * `paymentId`, so a retry repeats none.
+ */
 export async function recordSales(services, paymentId, sales) {
-  for (const [index, fields] of sales.entries()) {
-    await recordSale(services, fields.itemId, fields, `${paymentId}-${index}`);
+  const payloads = sales.map((fields, index) => ({
+    saleId: `${paymentId}-${index}`,
+    itemId: fields.itemId,
+    fields,
+  }));
+  for (const payload of payloads) {
+    const { rejectionCode } = applyCreateSale(selectRecords(services.store.getState()), {
+      payload,
+    });
+    if (rejectionCode) {
+      throw new AppError(
+        rejectionCode,
+        `sale ${payload.saleId} was rejected with ${rejectionCode}`,
+      );
+    }
+  }
+  for (const { itemId, fields, saleId } of payloads) {
+    await recordSale(services, itemId, fields, saleId);
   }
 }
 
@@ -68,7 +90,11 @@ export async function undoImport({ mutationQueue, store }, batchId) {
 }
 
 export async function updateSettings({ mutationQueue, store }, fields) {
-  const changedFields = getChangedFields(selectSettings(store.getState()), fields);
+  const state = store.getState();
+  // Before the first sync the store holds the defaults, not the account's settings.
+  const changedFields = selectIsPortfolioLoaded(state)
+    ? getChangedFields(selectSettings(state), fields)
+    : fields;
   if (Object.keys(changedFields).length > 0) {
     await mutationQueue.enqueueMutation('updateSettings', { fields: changedFields });
   }
