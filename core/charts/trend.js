@@ -1,4 +1,4 @@
-import { countDaysBetween } from '../dates/calendarDate.js';
+import { countDaysBetween, getUtcMidnightMs } from '../dates/calendarDate.js';
 import { listRangePoints } from '../prices/priceHistory.js';
 import { findLowAndHigh } from './downsample.js';
 import { valueTimeline } from './valueSeries.js';
@@ -15,22 +15,25 @@ export function buildTrend({ timeline, priceSeries, range }) {
     return null;
   }
   const firstPurchaseDate = timeline[0].date;
-  const prices = listPricesSince(priceSeries, firstPurchaseDate, range);
+  // The last point shows today's holdings, even when the latest quote is from an earlier day.
+  const lastDate = [latestPoint.date, timeline.at(-1).date].sort()[1];
+  const lastPoint = { ...latestPoint, date: lastDate };
+  // Gold that was first bought while the market is closed has had one price: a flat line.
+  const prices =
+    firstPurchaseDate > latestPoint.date
+      ? [lastPoint, { ...lastPoint, timeMs: getUtcMidnightMs(lastDate) }]
+      : [...listPricesSince(priceSeries, firstPurchaseDate, range).slice(0, -1), lastPoint];
   if (prices.length < 2) {
     return null;
   }
 
-  // The last point shows today's holdings, even when the latest quote is from an earlier day.
-  const lastDate = [latestPoint.date, timeline.at(-1).date].sort()[1];
-  prices[prices.length - 1] = { ...latestPoint, date: lastDate };
   const points = valueTimeline(timeline, prices);
   points.forEach((point, index) => {
     point.timeMs = prices[index].timeMs;
   });
 
   const isHistoryShort =
-    range === 'All' &&
-    countDaysBetween(firstPurchaseDate, (priceSeries.dailyPoints[0] ?? points[0]).date) > 0;
+    range === 'All' && firstPurchaseDate < (priceSeries.dailyPoints[0] ?? points[0]).date;
   return {
     points,
     ...findLowAndHigh(points, 'marketValueCents'),

@@ -4,8 +4,16 @@ import { compareAscending } from '../sorting/compare.js';
 import { normalizeText } from '../text/normalizeText.js';
 import { createQueryMatcher } from '../text/queryMatcher.js';
 import { calculateGainPct, calculateItemValue } from '../valuation/itemValue.js';
+import { getQuantitySold } from './item.js';
 
-export const ITEM_STATUSES = ['held', 'sold', 'all'];
+const STATUS_PREDICATES = {
+  held: (item) => item.quantityRemaining > 0,
+  sold: (item) => item.quantityRemaining === 0,
+  withSales: (item) => getQuantitySold(item) > 0,
+  all: () => true,
+};
+
+export const ITEM_STATUSES = Object.keys(STATUS_PREDICATES);
 export const DEFAULT_ITEM_FILTERS = { query: '', status: 'held', typeGroup: null, origin: null };
 
 // The order by value or by percentage is the same at every price.
@@ -17,7 +25,7 @@ const SORT_VALUE_GETTERS = {
   gainPct: (item, getValue) => -(calculateGainPct(getValue(item)) ?? -Infinity),
   newest: (item) => -Date.parse(item.purchaseDate),
   oldest: (item) => Date.parse(item.purchaseDate),
-  name: (item) => getSearchText(item),
+  name: (item) => normalizeText(item.name),
 };
 
 export const ITEM_SORT_KEYS = Object.keys(SORT_VALUE_GETTERS);
@@ -25,7 +33,8 @@ export const ITEM_SORT_KEYS = Object.keys(SORT_VALUE_GETTERS);
 // Items are immutable, so each is normalized once.
 const searchTextCache = new WeakMap();
 
-function getSearchText(item) {
+/** Returns the normalized name, seller and invoice number of `item`. */
+export function getSearchText(item) {
   let searchText = searchTextCache.get(item);
   if (searchText === undefined) {
     searchText = normalizeText(`${item.name}\n${item.seller ?? ''}\n${item.invoiceNumber ?? ''}`);
@@ -34,7 +43,10 @@ function getSearchText(item) {
   return searchText;
 }
 
-/** Returns `[{ item, searchText }]` in the order of `sortKey`. Only 'gain' needs `eurPerGram`. */
+/**
+ * Returns `[{ item, searchText }]` in the order of `sortKey`, then newest first. Only 'gain' needs
+ * `eurPerGram`.
+ */
 export function buildItemIndex(items, { sortKey, settings, eurPerGram }) {
   const getValue = (item) =>
     calculateItemValue(item, {
@@ -48,16 +60,21 @@ export function buildItemIndex(items, { sortKey, settings, eurPerGram }) {
       searchText: getSearchText(item),
       sortValue: getSortValue(item, getValue),
     }))
-    .sort((left, right) => compareAscending(left.sortValue, right.sortValue));
+    .sort(
+      (left, right) =>
+        compareAscending(left.sortValue, right.sortValue) ||
+        compareAscending(right.item.purchaseDate, left.item.purchaseDate),
+    );
 }
 
 /** Returns the items of `itemIndex` that match every filter. A null filter matches all. */
 export function filterItems(itemIndex, { query, status, typeGroup, origin }) {
   const matchesQuery = createQueryMatcher(query);
+  const matchesStatus = STATUS_PREDICATES[status];
   const items = [];
   for (const { item, searchText } of itemIndex) {
     const isMatch =
-      (status === 'all' || status === (item.quantityRemaining > 0 ? 'held' : 'sold')) &&
+      matchesStatus(item) &&
       (origin === null || item.origin === origin) &&
       (typeGroup === null || getTypeGroup(item.typeId) === typeGroup) &&
       matchesQuery(searchText);

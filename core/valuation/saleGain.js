@@ -8,9 +8,14 @@ export function calculateSaleGain(sale, item) {
   return { proceedsCents, costCents, gainCents: proceedsCents - costCents };
 }
 
-export function calculateRealizedGainCents(sales, itemsById) {
-  return sales.reduce(
-    (sum, sale) => sum + calculateSaleGain(sale, itemsById[sale.itemId]).gainCents,
-    0,
-  );
+/** Sums calculateSaleGain over `sales`. */
+export function calculateSalesTotal(sales, itemsById) {
+  let proceedsCents = 0;
+  let costCents = 0;
+  for (const sale of sales) {
+    const saleGain = calculateSaleGain(sale, itemsById[sale.itemId]);
+    proceedsCents += saleGain.proceedsCents;
+    costCents += saleGain.costCents;
+  }
+  return { proceedsCents, costCents, gainCents: proceedsCents - costCents };
 }

@@ -5,6 +5,7 @@ import {
   selectActiveItems,
   selectItem,
   selectItems,
+  selectItemsById,
   selectPortfolioValue,
   selectSales,
 } from '../store/portfolioSelectors.js';
@@ -16,6 +17,11 @@ export function useIsPortfolioLoaded() {
 
 export function useItems() {
   return useSelector(selectItems);
+}
+
+/** Includes deleted items. */
+export function useItemsById() {
+  return useSelector(selectItemsById);
 }
 
 export function useActiveItems() {

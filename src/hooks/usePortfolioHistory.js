@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { buildComparison } from '../../core/charts/comparison.js';
 import { buildTrend } from '../../core/charts/trend.js';
-import { selectHoldingsTimeline, selectRealizedGainCents } from '../store/historySelectors.js';
+import { selectHoldingsTimeline, selectSalesTotal } from '../store/historySelectors.js';
 import { usePriceSeries, useRangePoints } from './usePrices.js';
 
 export function useTrend(range) {
@@ -21,6 +21,6 @@ export function useComparison(range) {
   return useMemo(() => buildComparison({ gold, silver, bitcoin }), [gold, silver, bitcoin]);
 }
 
-export function useRealizedGainCents() {
-  return useSelector(selectRealizedGainCents);
+export function useSalesTotal() {
+  return useSelector(selectSalesTotal);
 }

@@ -1,5 +1,5 @@
 import { buildHoldingsTimeline } from '../../core/charts/valueSeries.js';
-import { calculateRealizedGainCents } from '../../core/valuation/saleGain.js';
+import { calculateSalesTotal } from '../../core/valuation/saleGain.js';
 import { createSelector } from './createSelector.js';
 import { selectItems, selectItemsById, selectSales } from './portfolioSelectors.js';
 
@@ -7,8 +7,8 @@ export const selectHoldingsTimeline = createSelector([selectItems, selectSales],
   buildHoldingsTimeline({ items, sales }),
 );
 
-/** The gain of all sales, or null when there is none. */
-export const selectRealizedGainCents = createSelector(
+/** The proceeds, cost and gain of all sales, or null when there is none. */
+export const selectSalesTotal = createSelector(
   [selectSales, selectItemsById],
-  (sales, itemsById) => (sales.length > 0 ? calculateRealizedGainCents(sales, itemsById) : null),
+  (sales, itemsById) => (sales.length > 0 ? calculateSalesTotal(sales, itemsById) : null),
 );

@@ -100,6 +100,17 @@ describe('charts', () => {
     expect(screen.getByText('Bar 10 g')).toBeOnTheScreen();
     expect(screen.queryByText('Sovereign')).toBeNull();
   });
+
+  test('a type in the breakdown clears an earlier search', async () => {
+    await renderApp({ items: [...items, buildItem({ typeId: 'bar_10g' })] });
+    await pressByRole('tab', 'Items');
+    await fillField('Name, seller or invoice number', 'sovereign');
+    await pressByRole('tab', 'Dashboard');
+
+    await pressButton(/^Bars/);
+
+    expect(screen.getByText('Bar 10 g')).toBeOnTheScreen();
+  });
 });
 
 test('the gain breakdown shows the spread as its own line', async () => {
@@ -109,6 +120,29 @@ test('the gain breakdown shows the spread as its own line', async () => {
 
   expect(screen.getByText('Sell spread 3% of €732.00')).toBeOnTheScreen();
   expect(screen.getByText('−€21.96')).toBeOnTheScreen();
+});
+
+test('the gain breakdown shows the proceeds and the cost of the sales', async () => {
+  const item = buildItem({ quantity: 3, quantityRemaining: 2 });
+
+  await renderApp({
+    items: [item],
+    sales: [buildSale({ itemId: item.id })],
+    route: { name: 'GainBreakdown' },
+  });
+
+  expect(screen.getByText('€700.00')).toBeOnTheScreen();
+  expect(screen.getByText('−€500.00')).toBeOnTheScreen();
+});
+
+test('the realized gain opens the list of the items that have sales', async () => {
+  const item = buildItem({ typeId: 'bar_10g', quantity: 2, quantityRemaining: 1 });
+  await renderApp({ items: [...items, item], sales: [buildSale({ itemId: item.id })] });
+
+  await pressButton(/^Gain already realized/);
+
+  expect(screen.getByText('Bar 10 g')).toBeOnTheScreen();
+  expect(screen.queryByText('Sovereign')).toBeNull();
 });
 
 test('the price scenario shows the gain at a typed price', async () => {

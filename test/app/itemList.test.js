@@ -48,6 +48,44 @@ test('lists held items by value', async () => {
   expect(getListedNames()).toEqual(['Item B', 'Item C', 'Item A']);
 });
 
+test('lots of equal value show their date and seller, newest first', async () => {
+  await renderApp({
+    items: [
+      buildItem({ purchaseDate: '2004-05-06', seller: 'Banco Aureo' }),
+      buildItem({ purchaseDate: '2019-10-01' }),
+    ],
+    route: { name: 'Main', params: { tab: 'items' } },
+  });
+
+  expect(screen.getAllByText(/2004|2019/).map((element) => element.props.children)).toEqual([
+    '1 Oct 2019',
+    '6 May 2004 · Banco Aureo',
+  ]);
+});
+
+test('a sold-out item shows its realized gain', async () => {
+  await renderList();
+
+  await pressButton('Held');
+  await pressByRole('radio', 'Sold');
+
+  expect(screen.getByRole('button', { name: /Item D/ })).toHaveTextContent(/\+€200/);
+});
+
+test('a new item is listed despite an earlier search', async () => {
+  await renderList();
+  await fillField(SEARCH_LABEL, 'alta');
+
+  await pressButton('Add');
+  await pressButton('Add item');
+  await pressButton('Half sovereign');
+  await fillField('Price for one', '300');
+  await pressButton('Save item');
+  await screen.findByText('Item added');
+
+  expect(screen.getByText('4 items')).toBeOnTheScreen();
+});
+
 test.each([
   ['a seller, ignoring accents and case', 'CITTA', ['Item A']],
   ['an invoice number', '214/', ['Item B']],
@@ -110,6 +148,50 @@ describe('multi-select', () => {
       { itemId: 'b', proceeds: 5000.01 },
       { itemId: 'c', proceeds: 1000 },
     ]);
+  });
+
+  test('a bulk sale identifies each lot by its date and cost', async () => {
+    await renderList();
+    await selectItems(/Item A/, /Item B/);
+
+    await pressButton('Sell');
+
+    expect(screen.getByText('1 Jan 2020 · €500.00 each')).toBeOnTheScreen();
+  });
+
+  test('closing a bulk sale keeps the selection', async () => {
+    await renderList();
+    await selectItems(/Item B/, /Item C/);
+    await pressButton('Sell');
+
+    await pressButton('Close');
+
+    expect(screen.getByText('2 selected')).toBeOnTheScreen();
+  });
+
+  test('saving a bulk sale ends the selection', async () => {
+    await renderList();
+    await selectItems(/Item B/, /Item C/);
+    await pressButton('Sell');
+    await fillField('Total received', '6000');
+
+    await pressButton('Save sale');
+
+    expect(await screen.findByRole('button', { name: /Item A/ })).toBeOnTheScreen();
+  });
+
+  test('a bulk sale records nothing if another device has sold one of its items', async () => {
+    const { store, backend } = await renderList();
+    await selectItems(/Item B/, /Item C/);
+    await pressButton('Sell');
+    await fillField('Total received', '6000');
+    const soldItem = { ...backend.records.getRecords().items.c, quantityRemaining: 0 };
+    await act(async () => backend.records.writeRecords({ items: [soldItem] }));
+
+    await pressButton('Save sale');
+    await screen.findByText('That is more than you have left.');
+
+    expect(selectSales(store.getState())).toHaveLength(2);
   });
 
   test('the CSV export holds the selected items', async () => {

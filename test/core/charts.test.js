@@ -120,6 +120,15 @@ describe('buildTrend', () => {
     expect(trend.historyStartDate).toBe('2025-01-01');
   });
 
+  test('a first purchase after the latest quote gives a flat line at its value', () => {
+    const trend = buildAllTimeTrend([buildItem({ purchaseDate: '2027-01-09' })], {
+      '2027-01-07': 90,
+      '2027-01-08': 100,
+    });
+
+    expect(trend).toMatchObject({ low: 73_200, high: 73_200, periodGainCents: 0 });
+  });
+
   test('the last point includes a purchase made after the latest quote', () => {
     const items = [buildItem(), buildItem({ purchaseDate: '2027-01-09' })];
 

@@ -9,7 +9,7 @@ import {
 } from '../../core/valuation/itemPerformance.js';
 import { calculateBreakEvenPrice } from '../../core/valuation/itemValue.js';
 import { calculatePortfolioValue } from '../../core/valuation/portfolioValue.js';
-import { calculateRealizedGainCents } from '../../core/valuation/saleGain.js';
+import { calculateSalesTotal } from '../../core/valuation/saleGain.js';
 import { calculateSpreadBreakdown } from '../../core/valuation/spreadBreakdown.js';
 import { buildItem, buildSale, indexById } from '../support/builders.js';
 import { generatePortfolio } from '../support/portfolios.js';
@@ -121,7 +121,7 @@ describe('buying 5 at €500, then selling 2 for €1,400 and 1 for €450', () 
   ];
 
   test('realizes a gain of €350', () => {
-    expect(calculateRealizedGainCents(sales, indexById([item]))).toBe(35_000);
+    expect(calculateSalesTotal(sales, indexById([item])).gainCents).toBe(35_000);
   });
 
   test('leaves a cost of €1,000', () => {

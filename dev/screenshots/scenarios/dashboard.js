@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS } from '../../../core/dates/calendarDate.js';
-import { NOW_MS, TODAY, buildItem } from '../../../test/support/builders.js';
+import { NOW_MS, TODAY, buildItem, buildSale } from '../../../test/support/builders.js';
 import { buildSamplePortfolio, generatePortfolio } from '../../../test/support/portfolios.js';
 
 const portfolio = buildSamplePortfolio();
@@ -33,6 +33,22 @@ export const SCREENSHOTS = [
     interact: ({ page, t }) => page.getByLabel(t('common.add'), { exact: true }).click(),
   },
   { name: 'first-item', scenario: { items: [buildItem({ purchaseDate: TODAY, unitPrice: 890 })] } },
+  {
+    name: 'first-item-weekend',
+    scenario: {
+      items: [buildItem({ purchaseDate: '2027-01-09', unitPrice: 850 })],
+      nowMs: NOW_MS + DAY_MS,
+      quoteAgeMs: 11 * HOUR_MS,
+    },
+  },
+  { name: 'no-history', scenario: { ...portfolio, prices: 'fixed' }, height: 1500 },
+  {
+    name: 'all-sold',
+    scenario: {
+      items: [buildItem({ id: 'sovereign', quantityRemaining: 0 })],
+      sales: [buildSale({ itemId: 'sovereign' })],
+    },
+  },
   { name: 'hidden-amounts', scenario: { ...portfolio, preferences: { areAmountsHidden: true } } },
   { name: 'offline', scenario: { ...portfolio, isOnline: false } },
   { name: 'stale', scenario: { ...portfolio, quoteAgeMs: 2 * HOUR_MS } },
@@ -58,7 +74,11 @@ export const SCREENSHOTS = [
     },
   },
   { name: 'dollars', scenario: { ...portfolio, settings: { currency: 'USD' } } },
-  { name: 'maths', scenario: { ...portfolio, route: { name: 'GainBreakdown' } } },
+  {
+    name: 'maths',
+    scenario: { ...largePortfolio, route: { name: 'GainBreakdown' } },
+    height: 1250,
+  },
   {
     name: 'what-if',
     scenario: { ...portfolio, route: { name: 'PriceScenario' } },

@@ -3,6 +3,14 @@ import { buildSamplePortfolio } from '../../../test/support/portfolios.js';
 
 const portfolio = buildSamplePortfolio();
 const list = { ...portfolio, route: { name: 'Main', params: { tab: 'items' } } };
+const lots = [
+  { purchaseDate: '1996-04-12', unitPrice: 150_000, currency: 'ITL', currencyUnitsPerEur: 1936.27 },
+  { purchaseDate: '2008-11-21', unitPrice: 158, seller: 'Numismatica Città Alta', quantity: 4 },
+  { purchaseDate: '2013-09-02', unitPrice: null, origin: 'inheritance', seller: 'Nonna Ada' },
+  { purchaseDate: '2026-02-10', unitPrice: 1090, seller: 'Banco Aureo', quantity: 120 },
+  { purchaseDate: '2019-06-28', unitPrice: 305, seller: 'Oro & Zecca', quantityRemaining: 0 },
+].map((overrides, index) => buildItem({ id: `lot-${index}`, ...overrides }));
+const lotPortfolio = { items: lots, sales: [buildSale({ itemId: 'lot-4' })] };
 const editor = { route: { name: 'ItemEditor' } };
 const detailRoute = { name: 'ItemDetail', params: { itemId: 'sovereign' } };
 const detail = { ...portfolio, route: detailRoute };
@@ -20,6 +28,18 @@ async function fillSovereign({ pressButton, fillField, t }) {
 
 export const SCREENSHOTS = [
   { name: 'list', scenario: list },
+  {
+    name: 'list-lots',
+    scenario: {
+      ...lotPortfolio,
+      route: { name: 'Main', params: { tab: 'items', itemList: { filters: { status: 'all' } } } },
+    },
+  },
+  {
+    name: 'list-menu',
+    scenario: list,
+    interact: ({ pressButton, t }) => pressButton(t('common.moreActions')),
+  },
   { name: 'list-empty', scenario: { route: list.route } },
   { name: 'list-loading', scenario: { route: list.route, isSyncPending: true } },
   {
@@ -83,6 +103,7 @@ export const SCREENSHOTS = [
   },
   { name: 'detail', scenario: detail },
   { name: 'detail-whole', scenario: detail, height: 1400 },
+  { name: 'detail-no-history', scenario: { ...detail, prices: 'fixed' } },
   {
     name: 'detail-inherited',
     scenario: {
@@ -131,9 +152,9 @@ export const SCREENSHOTS = [
   {
     name: 'sale-bulk',
     scenario: {
-      ...portfolio,
-      route: { name: 'RecordSale', params: { itemIds: ['sovereign', 'bar_10g'] } },
+      ...lotPortfolio,
+      route: { name: 'RecordSale', params: { itemIds: ['lot-0', 'lot-1', 'lot-2'] } },
     },
-    interact: ({ fillField, t }) => fillField(t('sale.proceeds'), '11000'),
+    interact: ({ fillField, t }) => fillField(t('sale.proceeds'), '4800'),
   },
 ];

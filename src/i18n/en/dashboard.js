@@ -14,6 +14,7 @@ export const messages = {
     periodGain: '{{range}}, from price moves',
     trendSummary: 'Portfolio value, {{range}}. Low {{low}}, high {{high}}.',
     noTrend: 'The chart appears as soon as this period has prices.',
+    trendStart: 'Since {{date}}',
     historyStart: 'Prices start on {{date}}, after your first purchase.',
     dayChange: '{{percent}} today',
     lastDayChange: '{{percent}} last session',
@@ -58,11 +59,12 @@ export const messages = {
   priceScenario: {
     title: 'What if gold moves?',
     subtitle: 'See your gain at any price',
-    saleValue: 'Your gold would sell for',
+    saleValue: 'At {{price}} you would get',
     price: 'Gold price per gram',
     change: 'Change from today',
     today: 'Today',
     difference: 'Compared with today',
+    unknownCostNote: 'The percentage leaves out gold with no known cost.',
     note: 'A calculation, not a forecast or advice.',
   },
 };

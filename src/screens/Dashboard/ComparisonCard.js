@@ -7,6 +7,7 @@ import { AppText } from '../../components/AppText/AppText.js';
 import { Card } from '../../components/Card/Card.js';
 import { Column, Row } from '../../components/Layout/Layout.js';
 import { LineChart } from '../../components/LineChart/LineChart.js';
+import { TimeAxis } from '../../components/LineChart/TimeAxis.js';
 import { RangeSelector } from '../../components/RangeSelector/RangeSelector.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useComparison } from '../../hooks/usePortfolioHistory.js';
@@ -73,6 +74,7 @@ function ComparisonPlot({ points, range }) {
           changes: legend.map(({ label, changeText }) => `${label} ${changeText}`).join(', '),
         })}
       />
+      <TimeAxis points={points} />
       <Row canWrap justify="space-between">
         {legend.map(({ key, color, label, changeText }) => (
           <Column key={key} accessible>

@@ -4,10 +4,9 @@ import { EmptyPortfolio } from '../../components/AddActions/EmptyPortfolio.js';
 import { ListCard } from '../../components/Card/ListCard.js';
 import { HeroScrollView } from '../../components/Hero/HeroScrollView.js';
 import { PlanNotice } from '../../components/PlanNotice/PlanNotice.js';
-import { QuoteBanner } from '../../components/QuoteStatus/QuoteBanner.js';
+import { PortfolioNotices } from '../../components/PortfolioNotices/PortfolioNotices.js';
 import { RouteRow } from '../../components/RouteRow/RouteRow.js';
 import { PullToRefresh } from '../../components/Screen/PullToRefresh.js';
-import { SyncNotice } from '../../components/SyncNotice/SyncNotice.js';
 import {
   useActiveItems,
   useIsPortfolioLoaded,
@@ -57,8 +56,7 @@ export function DashboardScreen() {
           </>
         }
       >
-        <QuoteBanner />
-        <SyncNotice />
+        <PortfolioNotices />
         <PlanNotice />
         <GoldPriceCard />
         {isPending && <SaleValueSkeleton />}

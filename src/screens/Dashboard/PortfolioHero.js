@@ -5,9 +5,11 @@ import { AppText } from '../../components/AppText/AppText.js';
 import { GainBadge } from '../../components/Badge/GainBadge.js';
 import { DisplayAmount } from '../../components/DisplayAmount/DisplayAmount.js';
 import { Column, Row } from '../../components/Layout/Layout.js';
+import { Skeleton } from '../../components/Skeleton/Skeleton.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useLatestSnapshot } from '../../hooks/useLatestSnapshot.js';
-import { styles } from './styles.js';
+import { RADIUS } from '../../theme/tokens.js';
+import { TREND_CHART_HEIGHT, styles } from './styles.js';
 import { TrendChart } from './TrendChart.js';
 
 /** The live value and its trend. Scrubbing the chart shows the value at the touched point. */
@@ -52,6 +54,11 @@ export function PendingHero() {
         cents={snapshot?.marketValueCents ?? null}
         dateText={snapshot && formatDate(snapshot.date)}
       />
+      <Column gap="lg">
+        <Skeleton width={150} height={25} radius={RADIUS.pill} />
+        <Skeleton height={TREND_CHART_HEIGHT} radius={RADIUS.card} />
+        <Skeleton height={32} radius={RADIUS.pill} />
+      </Column>
     </Column>
   );
 }

@@ -4,12 +4,15 @@ import { Banner } from '../../components/Banner/Banner.js';
 import { TextButton } from '../../components/Button/TextButton.js';
 import { Card } from '../../components/Card/Card.js';
 import { ListCard } from '../../components/Card/ListCard.js';
+import { GainText } from '../../components/GainText/GainText.js';
+import { Icon } from '../../components/Icon/Icon.js';
 import { Column, Divider, Row } from '../../components/Layout/Layout.js';
-import { GainRow } from '../../components/ListRow/GainRow.js';
+import { ListRow } from '../../components/ListRow/ListRow.js';
 import { Skeleton } from '../../components/Skeleton/Skeleton.js';
 import { Stat, StatRow } from '../../components/Stat/Stat.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
-import { useRealizedGainCents } from '../../hooks/usePortfolioHistory.js';
+import { useOpenItemList } from '../../hooks/useOpenItemList.js';
+import { useSalesTotal } from '../../hooks/usePortfolioHistory.js';
 import { useRouteAccess } from '../../hooks/useRouteAccess.js';
 import { styles } from './styles.js';
 
@@ -74,11 +77,21 @@ export function SaleValueSkeleton() {
 
 export function RealizedGainCard() {
   const { t } = useTranslation();
-  const realizedGainCents = useRealizedGainCents();
+  const salesTotal = useSalesTotal();
+  const openItemList = useOpenItemList();
   return (
-    realizedGainCents !== null && (
+    salesTotal && (
       <ListCard>
-        <GainRow label={t('dashboard.realizedGain')} gainCents={realizedGainCents} />
+        <ListRow
+          title={t('dashboard.realizedGain')}
+          trailing={
+            <Row gap="xs">
+              <GainText gainCents={salesTotal.gainCents} />
+              <Icon name="chevron-right" size={20} color="textMuted" />
+            </Row>
+          }
+          onPress={() => openItemList({ status: 'withSales' })}
+        />
       </ListCard>
     )
   );

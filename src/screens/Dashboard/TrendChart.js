@@ -57,7 +57,7 @@ function TrendPlot({ trend, range, onScrub }) {
     formatMoney(cents, { fractionDigits: 0 }),
   );
   const rangeName = t(`common.rangeNames.${range}`);
-  const showsCostLine = range === 'All' || canShowCostLine(trend);
+  const showsCostLine = canShowCostLine(trend);
   return (
     <>
       <View style={styles.trendChart}>
@@ -74,17 +74,18 @@ function TrendPlot({ trend, range, onScrub }) {
         {showsCostLine && <DashedLegend label={t('dashboard.amountPaid')} />}
         <ExtremeValue label={t('dashboard.high')} amount={high} />
       </Row>
-      {range !== 'All' && (
-        <AppText variant="caption" color="textMuted" align="center">
-          {t('dashboard.periodGain', { range: rangeName })}{' '}
-          <GainText variant="caption" gainCents={trend.periodGainCents} fractionDigits={0} />
-        </AppText>
-      )}
-      {trend.historyStartDate && (
-        <AppText variant="caption" color="textMuted" align="center">
-          {t('dashboard.historyStart', { date: formatDate(trend.historyStartDate) })}
-        </AppText>
-      )}
+      <AppText variant="caption" color="textMuted" align="center">
+        {range === 'All' ? (
+          t(trend.historyStartDate ? 'dashboard.historyStart' : 'dashboard.trendStart', {
+            date: formatDate(trend.points[0].date),
+          })
+        ) : (
+          <>
+            {t('dashboard.periodGain', { range: rangeName })}{' '}
+            <GainText variant="caption" gainCents={trend.periodGainCents} fractionDigits={0} />
+          </>
+        )}
+      </AppText>
     </>
   );
 }

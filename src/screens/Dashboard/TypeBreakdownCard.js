@@ -9,8 +9,8 @@ import { Card } from '../../components/Card/Card.js';
 import { Column, Row } from '../../components/Layout/Layout.js';
 import { Touchable } from '../../components/Touchable/Touchable.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
+import { useOpenItemList } from '../../hooks/useOpenItemList.js';
 import { useActiveItems } from '../../hooks/usePortfolio.js';
-import { useRouteAccess } from '../../hooks/useRouteAccess.js';
 import { useTheme } from '../../theme/theme.js';
 import { DONUT_SIZE, styles } from './styles.js';
 
@@ -20,7 +20,7 @@ export const TypeBreakdownCard = memo(function TypeBreakdownCard({ fineGoldGrams
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatPercent } = useFormatters();
-  const { openRoute } = useRouteAccess();
+  const openItemList = useOpenItemList();
   const items = useActiveItems();
   const slices = useMemo(
     () =>
@@ -32,7 +32,7 @@ export const TypeBreakdownCard = memo(function TypeBreakdownCard({ fineGoldGrams
       })),
     [items, colors, t, formatPercent],
   );
-  const openSlice = (slice) => openRoute('Main', { tab: 'items', typeGroup: slice.group });
+  const openSlice = (slice) => openItemList({ typeGroup: slice.group });
 
   return (
     <Card gap="sm">

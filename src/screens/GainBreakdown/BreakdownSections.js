@@ -9,7 +9,7 @@ import { QuoteStatus } from '../../components/QuoteStatus/QuoteStatus.js';
 import { SectionTitle } from '../../components/SectionTitle/SectionTitle.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useActiveItems } from '../../hooks/usePortfolio.js';
-import { useRealizedGainCents } from '../../hooks/usePortfolioHistory.js';
+import { useSalesTotal } from '../../hooks/usePortfolioHistory.js';
 import { useGoldEurPerGram, useMetalPrice } from '../../hooks/usePrices.js';
 import { useRouteAccess } from '../../hooks/useRouteAccess.js';
 import { useSettings } from '../../hooks/useSettings.js';
@@ -89,13 +89,16 @@ export function GainSection({ value }) {
 
 export function RealizedSection() {
   const { t } = useTranslation();
-  const realizedGainCents = useRealizedGainCents();
+  const { formatMoney } = useFormatters();
+  const salesTotal = useSalesTotal();
   return (
-    realizedGainCents !== null && (
+    salesTotal && (
       <>
         <SectionTitle>{t('gainBreakdown.realizedSection')}</SectionTitle>
         <ListCard>
-          <GainRow label={t('dashboard.realizedGain')} gainCents={realizedGainCents} />
+          <ValueRow label={t('sale.proceeds')} value={formatMoney(salesTotal.proceedsCents)} />
+          <ValueRow label={t('itemDetail.saleCost')} value={formatMoney(-salesTotal.costCents)} />
+          <GainRow label={t('dashboard.realizedGain')} gainCents={salesTotal.gainCents} />
         </ListCard>
       </>
     )

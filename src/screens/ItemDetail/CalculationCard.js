@@ -20,6 +20,7 @@ export function CalculationCard({ item }) {
 
   const quantity = formatQuantity(item.quantityRemaining);
   const costLabel = t(item.origin === 'purchase' ? 'itemDetail.paid' : 'itemDetail.received', {
+    context: item.totalFees > 0 ? 'withFees' : undefined,
     quantity,
     amount: formatMoney(calculateUnitCostEur(item) * 100),
   });
@@ -27,7 +28,7 @@ export function CalculationCard({ item }) {
     <>
       <ListCard>
         <ValueRow
-          label={`${quantity} × ${formatGrams(item.fineGoldGrams, 4)} × ${formatPricePerGram(value.eurPerGram)}`}
+          label={`${quantity} × ${formatGrams(item.fineGoldGrams, 4)} × ${formatPricePerGram(value.eurPerGram, { fractionDigits: 4 })}`}
           value={formatMoney(value.marketValueCents)}
         />
         <ValueRow

@@ -17,13 +17,14 @@ import { useToast } from '../../hooks/useToast.js';
 /** One sale of the history. It opens a sheet with the sale's calculation and its delete button. */
 export function SaleRow({ sale, item }) {
   const { t } = useTranslation();
-  const { formatAmount, formatDate, formatMoney } = useFormatters();
+  const { formatAmount, formatDate, formatMoney, formatQuantity } = useFormatters();
   const { deleteSale } = useItemActions();
   const { showToast } = useToast();
   const sheet = useDisclosure();
   const { proceedsCents, costCents, gainCents } = calculateSaleGain(sale, item);
   const title = t('itemDetail.sold', {
     count: sale.quantity,
+    quantity: formatQuantity(sale.quantity),
     amount: formatAmount(sale.proceeds, sale.currency),
   });
 

@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getQuantitySold } from '../../../core/items/item.js';
 import { ItemForm } from '../../components/ItemForm/ItemForm.js';
 import { useToday } from '../../hooks/useDevice.js';
 import { useItemActions } from '../../hooks/useItemActions.js';
+import { useOpenItemList } from '../../hooks/useOpenItemList.js';
 import { useItem, useItemSales } from '../../hooks/usePortfolio.js';
 import { useToast } from '../../hooks/useToast.js';
 
@@ -22,7 +22,7 @@ export function ItemEditorScreen({ route }) {
 
 function NewItemForm({ templateItemId }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openItemList = useOpenItemList();
   const today = useToday();
   const { addItem } = useItemActions();
   const { showToast } = useToast();
@@ -50,7 +50,7 @@ function NewItemForm({ templateItemId }) {
         purchaseDate: today,
       }}
       onSubmit={saveItem}
-      onSaved={() => navigation.popTo('Main', { tab: 'items' })}
+      onSaved={openItemList}
     />
   );
 }

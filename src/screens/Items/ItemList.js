@@ -4,15 +4,20 @@ import { useCallback, useEffect, useRef } from 'react';
 import { ListCardSegment } from '../../components/Card/ListCard.js';
 import { FreeItemMeter } from '../../components/FreeItemMeter/FreeItemMeter.js';
 import { Column } from '../../components/Layout/Layout.js';
-import { QuoteBanner } from '../../components/QuoteStatus/QuoteBanner.js';
+import { PortfolioNotices } from '../../components/PortfolioNotices/PortfolioNotices.js';
 import { PullToRefresh } from '../../components/Screen/PullToRefresh.js';
-import { SyncNotice } from '../../components/SyncNotice/SyncNotice.js';
 import { useRefreshPrices } from '../../hooks/usePrices.js';
 import { ItemRow } from './ItemRow.js';
 import { ListTotals } from './ListTotals.js';
 import { styles } from './styles.js';
 
-export function ItemList({ items, filters, selection: { selectedIds, toggleItem }, emptyState }) {
+export function ItemList({
+  items,
+  sortKey,
+  filters,
+  selection: { selectedIds, toggleItem },
+  emptyState,
+}) {
   const navigation = useNavigation();
   const refreshPrices = useRefreshPrices();
   const listRef = useRef(null);
@@ -23,7 +28,7 @@ export function ItemList({ items, filters, selection: { selectedIds, toggleItem 
 
   useEffect(() => {
     listRef.current.scrollToTop({ animated: false });
-  }, [filters]);
+  }, [filters, sortKey]);
 
   function renderItem({ item, index }) {
     return (
@@ -52,8 +57,7 @@ export function ItemList({ items, filters, selection: { selectedIds, toggleItem 
       refreshControl={<PullToRefresh onRefresh={refreshPrices} />}
       ListHeaderComponent={
         <Column gap="sm" style={styles.listHeader}>
-          <SyncNotice />
-          <QuoteBanner />
+          <PortfolioNotices />
           {items.length > 0 && <ListTotals items={items} />}
         </Column>
       }

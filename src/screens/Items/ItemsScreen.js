@@ -9,9 +9,9 @@ import { ListActions } from './ListActions.js';
 import { SelectionActions, SelectionHeader } from './SelectionControls.js';
 import { useItemList } from './useItemList.js';
 
-export function ItemsScreen({ isActive }) {
+export function ItemsScreen({ initialFilters, isActive }) {
   const { t } = useTranslation();
-  const { items, hasAnyItem, filters, updateFilters } = useItemList();
+  const { items, hasAnyItem, sortKey, filters, updateFilters } = useItemList(initialFilters);
   const selection = useSelection(items);
   useBackHandler(isActive && selection.isSelecting, selection.endSelection);
 
@@ -27,6 +27,7 @@ export function ItemsScreen({ isActive }) {
       {hasAnyItem && <ItemFilters filters={filters} onChange={updateFilters} />}
       <ItemList
         items={items}
+        sortKey={sortKey}
         filters={filters}
         selection={selection}
         emptyState={<ItemsPlaceholder hasAnyItem={hasAnyItem} onChangeFilters={updateFilters} />}

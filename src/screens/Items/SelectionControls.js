@@ -44,7 +44,6 @@ export function SelectionActions({ selection: { selectedItems, endSelection } })
     } else if (itemIds.length > MAX_BULK_SALE_ITEM_COUNT) {
       showError({ code: 'tooManySaleItems', details: { maxCount: MAX_BULK_SALE_ITEM_COUNT } });
     } else {
-      endSelection();
       openRoute('RecordSale', { itemIds });
     }
   }

@@ -9,14 +9,11 @@ export const styles = StyleSheet.create({
   listFooter: { paddingTop: SPACING.md },
   totals: { paddingHorizontal: SPACING.lg },
   row: {
-    minHeight: 68,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
     paddingVertical: SPACING.md,
   },
-  rowLeading: { width: 44 },
-  rowDetails: { rowGap: 0 },
   selectionActions: {
     paddingHorizontal: SPACING.gutter,
     paddingTop: SPACING.md,

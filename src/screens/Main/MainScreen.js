@@ -12,12 +12,12 @@ import { AddSheet } from './AddSheet.js';
 import { BottomBar } from './BottomBar.js';
 import { useStyles } from './styles.js';
 
-/** Route params: `tab`, and `typeGroup`, the Items tab's type filter. */
+/** Route params: `tab`, and `itemList`, which useOpenItemList sets. */
 export function MainScreen({ navigation, route }) {
   const styles = useStyles();
   const addSheet = useDisclosure();
   const isFocused = useIsFocused();
-  const activeTab = route.params?.tab ?? 'dashboard';
+  const { tab: activeTab = 'dashboard', itemList } = route.params ?? {};
   const selectTab = (tab) => navigation.setParams({ tab });
   useBackHandler(isFocused && activeTab !== 'dashboard', () => selectTab('dashboard'));
 
@@ -29,7 +29,11 @@ export function MainScreen({ navigation, route }) {
           <DashboardScreen />
         </TabPanel>
         <TabPanel isActive={activeTab === 'items'}>
-          <ItemsScreen isActive={isFocused && activeTab === 'items'} />
+          <ItemsScreen
+            key={itemList?.key}
+            initialFilters={itemList?.filters}
+            isActive={isFocused && activeTab === 'items'}
+          />
         </TabPanel>
         <TabPanel isActive={activeTab === 'tools'}>
           <ToolsScreen />

@@ -35,7 +35,8 @@ export function PriceScenarioScreen() {
 
 function PriceScenario({ liveValue }) {
   const { t } = useTranslation();
-  const { decimalSeparator, displayCurrency, displayUnitsPerEur, formatMoney } = useFormatters();
+  const { decimalSeparator, displayCurrency, displayUnitsPerEur, formatMoney, formatPricePerGram } =
+    useFormatters();
   const getErrorText = useErrorText();
   const items = useActiveItems();
   const { settings } = useSettings();
@@ -45,8 +46,9 @@ function PriceScenario({ liveValue }) {
     eurPerGram,
     text: formatDecimalInput(eurPerGram * displayUnitsPerEur, decimalSeparator),
   });
+  // While `text` is invalid, `eurPerGram` keeps the last valid price.
   const [{ eurPerGram, text, errorCode }, setInput] = useState(() => buildInput(livePrice));
-  const value = errorCode ? null : calculatePortfolioValue(items, { eurPerGram, settings });
+  const value = calculatePortfolioValue(items, { eurPerGram, settings });
 
   function handleChangeText(newText) {
     const price = parseDecimalInput(newText, decimalSeparator);
@@ -61,10 +63,12 @@ function PriceScenario({ liveValue }) {
   return (
     <>
       <HeroCard>
-        <AppText color="textMuted">{t('priceScenario.saleValue')}</AppText>
-        <DisplayAmount cents={value?.saleValueCents ?? null} />
-        <Row style={{ minHeight: 26 }}>
-          {value && <GainBadge gainCents={value.gainCents} gainPct={value.gainPct} />}
+        <AppText color="textMuted">
+          {t('priceScenario.saleValue', { price: formatPricePerGram(eurPerGram) })}
+        </AppText>
+        <DisplayAmount cents={value.saleValueCents} />
+        <Row>
+          <GainBadge gainCents={value.gainCents} gainPct={value.gainPct} />
         </Row>
       </HeroCard>
       <DecimalField
@@ -81,21 +85,17 @@ function PriceScenario({ liveValue }) {
         breakEvenPrice={liveValue.breakEvenEurPerGram}
         onChange={(price) => setInput(buildInput(price))}
       />
-      {value && (
-        <ListCard>
-          <ValueRow
-            label={t('dashboard.marketValue')}
-            value={formatMoney(value.marketValueCents)}
-          />
-          <ValueRow label={t('dashboard.paid')} value={formatMoney(value.costCents)} />
-          <GainRow
-            label={t('priceScenario.difference')}
-            gainCents={value.saleValueCents - liveValue.saleValueCents}
-          />
-        </ListCard>
-      )}
+      <ListCard>
+        <ValueRow label={t('dashboard.marketValue')} value={formatMoney(value.marketValueCents)} />
+        <ValueRow label={t('dashboard.paid')} value={formatMoney(value.costCents)} />
+        <GainRow
+          label={t('priceScenario.difference')}
+          gainCents={value.saleValueCents - liveValue.saleValueCents}
+        />
+      </ListCard>
       <AppText variant="caption" color="textMuted" align="center">
-        {t('priceScenario.note')}
+        {t('priceScenario.note')}{' '}
+        {value.unknownCostGainCents > 0 && t('priceScenario.unknownCostNote')}
       </AppText>
     </>
   );

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText/AppText.js';
 import { DateField } from '../../components/Field/DateField.js';
 import { FieldPair } from '../../components/Field/Field.js';
 import { MoneyFields } from '../../components/Field/MoneyFields.js';
@@ -7,9 +8,10 @@ import { TextField } from '../../components/Field/TextField.js';
 import { FormFooter } from '../../components/FormFooter/FormFooter.js';
 import { SaleTaxEffect } from '../../components/SaleTaxEffect/SaleTaxEffect.js';
 import { Screen } from '../../components/Screen/Screen.js';
+import { SectionTitle } from '../../components/SectionTitle/SectionTitle.js';
 import { useExchangeRatePrefill } from '../../hooks/useExchangeRatePrefill.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
-import { useItems } from '../../hooks/usePortfolio.js';
+import { useItemsById } from '../../hooks/usePortfolio.js';
 import { SaleLines } from './SaleLines.js';
 import { useSaleForm } from './useSaleForm.js';
 
@@ -18,10 +20,15 @@ export function RecordSaleScreen({ route }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { itemId, itemIds = [itemId] } = route.params;
-  const allItems = useItems();
-  const [items] = useState(() => allItems.filter((item) => itemIds.includes(item.id)));
-  const { form, sales, gainCents, estimateCents } = useSaleForm(items);
+  const itemsById = useItemsById();
+  // Saving lowers `quantityRemaining`, so the form validates against the items as they were opened.
+  const [items] = useState(() => itemIds.map((id) => itemsById[id]));
+  const isBulk = items.length > 1;
+  const { form, sales, gainCents, estimateCents } = useSaleForm(items, {
+    isFromSelection: !itemId,
+  });
   const setValuesWithRate = useExchangeRatePrefill(form, 'date');
+  const lines = <SaleLines form={form} items={items} sales={sales} />;
 
   return (
     <Screen
@@ -35,7 +42,7 @@ export function RecordSaleScreen({ route }) {
         />
       }
     >
-      <SaleLines form={form} items={items} sales={sales} />
+      {!isBulk && lines}
       <MoneyFields
         form={form}
         name="proceeds"
@@ -60,7 +67,16 @@ export function RecordSaleScreen({ route }) {
           {...form.getInputProps('buyer')}
         />
       </FieldPair>
-      {sales?.length === 1 && <SaleTaxEffect item={items[0]} sale={sales[0]} />}
+      {!isBulk && sales && <SaleTaxEffect item={items[0]} sale={sales[0]} />}
+      {isBulk && (
+        <>
+          <SectionTitle>{t('sale.itemsSection')}</SectionTitle>
+          <AppText variant="caption" color="textMuted">
+            {t('sale.splitNote')}
+          </AppText>
+          {lines}
+        </>
+      )}
     </Screen>
   );
 }

@@ -5,10 +5,11 @@ import { hasErrors } from '../../../core/items/fieldValidators.js';
 import { parsePaymentFormValues } from '../../../core/items/formValues.js';
 import { parseDecimalInput } from '../../../core/text/decimal.js';
 import { calculatePortfolioValue } from '../../../core/valuation/portfolioValue.js';
-import { calculateRealizedGainCents } from '../../../core/valuation/saleGain.js';
+import { calculateSalesTotal } from '../../../core/valuation/saleGain.js';
 import { useToday } from '../../hooks/useDevice.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useItemActions } from '../../hooks/useItemActions.js';
+import { useOpenItemList } from '../../hooks/useOpenItemList.js';
 import { useGoldEurPerGram } from '../../hooks/usePrices.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useSettings } from '../../hooks/useSettings.js';
@@ -19,7 +20,7 @@ import { useValidatedForm } from '../../hooks/useValidatedForm.js';
  * The form of one payment for `items`. `sales` and `gainCents` are null until it is valid.
  * `estimateCents` is today's sale value of the chosen quantities.
  */
-export function useSaleForm(items) {
+export function useSaleForm(items, { isFromSelection }) {
   const { t } = useTranslation();
   const { decimalSeparator } = useFormatters();
   const today = useToday();
@@ -27,6 +28,7 @@ export function useSaleForm(items) {
   const { settings } = useSettings();
   const { recordSales } = useItemActions();
   const { showToast } = useToast();
+  const openItemList = useOpenItemList();
   const [paymentId] = useState(useServices().createId);
 
   const parseLines = (values) =>
@@ -55,6 +57,7 @@ export function useSaleForm(items) {
       await recordSales(paymentId, parseSales(values));
       showToast(t('sale.recorded'));
     },
+    onSaved: isFromSelection ? openItemList : undefined,
   });
 
   const errors = validateValues(form.values);
@@ -68,7 +71,8 @@ export function useSaleForm(items) {
     sales,
     gainCents:
       sales &&
-      calculateRealizedGainCents(sales, Object.fromEntries(items.map((item) => [item.id, item]))),
+      calculateSalesTotal(sales, Object.fromEntries(items.map((item) => [item.id, item])))
+        .gainCents,
     estimateCents:
       eurPerGram && !errors.quantities
         ? calculatePortfolioValue(soldItems, { eurPerGram, settings }).saleValueCents
