@@ -1,4 +1,5 @@
 import { countDaysBetween, getLocalDate, getYear } from '../dates/calendarDate.js';
+import { getSearchText } from '../items/itemList.js';
 import { normalizeText } from '../text/normalizeText.js';
 import { createQueryMatcher } from '../text/queryMatcher.js';
 import { getDocumentKind } from './attachment.js';
@@ -33,9 +34,8 @@ export function buildDocument(attachment, items = []) {
   };
 }
 
-function buildSearchText(items, fileName = null) {
-  const itemTexts = items.flatMap((item) => [item.name, item.seller, item.invoiceNumber]);
-  return normalizeText([...itemTexts, fileName].join('\n'));
+function buildSearchText({ items, name }) {
+  return [...items.map(getSearchText), name && normalizeText(name)].join('\n');
 }
 
 /** A null `year` or `kind` matches every document. */
@@ -45,19 +45,16 @@ export function filterDocuments(documents, { year = null, kind = null, query = '
     (document) =>
       (year === null || getYear(document.date) === year) &&
       (kind === null || document.kind === kind) &&
-      matchesQuery(buildSearchText(document.items, document.name)),
+      matchesQuery(buildSearchText(document)),
   );
 }
 
-/** Returns the items that match `query`: those that use `document`, then those closest to its date. */
-export function listLinkableItems(items, document, query) {
-  const matchesQuery = createQueryMatcher(query);
+/** Returns `items` with those that use `document` first, then those closest to its date. */
+export function sortLinkableItems(items, document) {
+  const linkedItems = new Set(document.items);
   const getRank = (item) =>
-    document.items.includes(item)
-      ? -1
-      : Math.abs(countDaysBetween(document.date, item.purchaseDate));
+    linkedItems.has(item) ? -1 : Math.abs(countDaysBetween(document.date, item.purchaseDate));
   return items
-    .filter((item) => matchesQuery(buildSearchText([item])))
     .map((item) => ({ item, rank: getRank(item) }))
     .sort((left, right) => left.rank - right.rank)
     .map(({ item }) => item);

@@ -1,5 +1,6 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { Text } from 'react-native';
 import { selectDocuments } from '../../src/store/attachmentsSlice.js';
 import { selectItem } from '../../src/store/portfolioSelectors.js';
@@ -193,6 +194,13 @@ describe('the viewer', () => {
     expect(screen.getByRole('button', { name: 'Zoom out' })).toBeOnTheScreen();
   });
 
+  test('keeps a decrypted image out of the image cache', async () => {
+    await renderRoute('DocumentViewer', { attachmentId: 'photo-1' });
+    await screen.findByRole('img', { name: 'Photo, Bar' });
+
+    expect(screen.UNSAFE_getByType(Image).props.cachePolicy).toBe('none');
+  });
+
   test('loads an image by itself when the network returns', async () => {
     const { network } = await renderRoute(
       'DocumentViewer',
@@ -236,6 +244,14 @@ describe('the viewer', () => {
     await pressButton('Save');
 
     expect(await screen.findByText('Sovereign +1')).toBeOnTheScreen();
+  });
+
+  test('searches the items to link', async () => {
+    await renderRoute('DocumentItems', { attachmentId: 'invoice-1' });
+
+    await fillField('Item, seller or invoice number', 'maren');
+
+    expect(screen.getByRole('checkbox')).toHaveTextContent(/Marengo/);
   });
 
   test('deleting a file removes it from its item', async () => {

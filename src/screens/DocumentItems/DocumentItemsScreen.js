@@ -1,6 +1,8 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { listLinkableItems } from '../../../core/attachments/documents.js';
+import { sortLinkableItems } from '../../../core/attachments/documents.js';
+import { getSearchText } from '../../../core/items/itemList.js';
+import { createQueryMatcher } from '../../../core/text/queryMatcher.js';
 import { AppText } from '../../components/AppText/AppText.js';
 import { Button } from '../../components/Button/Button.js';
 import { SearchField } from '../../components/Field/SearchField.js';
@@ -28,14 +30,13 @@ function LinkedItemsForm({ document, onSaved }) {
   const { t } = useTranslation();
   const { setItemAttachment } = useDocumentActions();
   const items = useItems();
-  const linkedIds = document.items.map((item) => item.id);
   const [query, setQuery] = useState('');
-  const [checkedIds, setCheckedIds] = useState(linkedIds);
-  const visibleItems = useMemo(
-    () => listLinkableItems(items, document, query),
-    [items, document, query],
+  const [checkedIds, setCheckedIds] = useState(document.items.map((item) => item.id));
+  const visibleItems = useMatchingItems(items, document, query);
+  const changedItems = useMemo(
+    () => items.filter((item) => checkedIds.includes(item.id) !== document.items.includes(item)),
+    [items, checkedIds, document],
   );
-  const changedItems = items.filter(({ id }) => checkedIds.includes(id) !== linkedIds.includes(id));
   const allowLeaving = useDiscardGuard(changedItems.length > 0);
 
   function toggleItem(itemId) {
@@ -75,4 +76,12 @@ function LinkedItemsForm({ document, onSaved }) {
       />
     </Screen>
   );
+}
+
+function useMatchingItems(items, document, query) {
+  const sortedItems = useMemo(() => sortLinkableItems(items, document), [items, document]);
+  return useMemo(() => {
+    const matchesQuery = createQueryMatcher(query);
+    return sortedItems.filter((item) => matchesQuery(getSearchText(item)));
+  }, [sortedItems, query]);
 }

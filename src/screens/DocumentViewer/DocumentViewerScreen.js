@@ -6,7 +6,7 @@ import { DocumentContent } from './DocumentContent.js';
 import { DocumentFooter } from './DocumentFooter.js';
 import { DocumentMenu } from './DocumentMenu.js';
 
-/** An open form passes `isReadOnly`, since deleting the file would leave that form with a dead id. */
+/** An open form passes `isReadOnly`, since deleting the file would leave that form with a dangling id. */
 export function DocumentViewerScreen({ route }) {
   const { attachmentId, isReadOnly = false } = route.params;
   const document = useDocument(attachmentId);

@@ -1,6 +1,7 @@
 /*
- * JSZip keeps every input in memory until its whole archive is generated. So each file is zipped on
- * its own, its entry is appended to the output file, and the central directory is written last.
+ * JSZip reads only Node.js streams lazily, and keeps any other input in memory until the whole
+ * archive is generated. So each file is zipped on its own, its entry is appended to the output
+ * file, and the central directory is written last.
  * Offsets are from sections 4.3.12 and 4.3.16 of the ZIP specification (APPNOTE.TXT).
  */
 const ENTRY_OFFSET_POSITION = 42;

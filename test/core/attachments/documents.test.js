@@ -3,7 +3,7 @@ import { buildFileNames } from '../../../core/attachments/documentNames.js';
 import {
   buildDocument,
   filterDocuments,
-  listLinkableItems,
+  sortLinkableItems,
 } from '../../../core/attachments/documents.js';
 import { createI18n } from '../../../src/i18n/createI18n.js';
 import { buildAttachment } from '../../support/attachments.js';
@@ -48,7 +48,7 @@ test('items to link start with the linked ones, then the closest in date', () =>
     buildItem({ purchaseDate }),
   );
 
-  const items = listLinkableItems([distantItem, sameDayItem, ...invoice.items], invoice, '');
+  const items = sortLinkableItems([distantItem, sameDayItem, ...invoice.items], invoice);
 
   expect(items).toEqual([...invoice.items, sameDayItem, distantItem]);
 });
