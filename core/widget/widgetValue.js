@@ -25,11 +25,12 @@ export function summarizeHoldings(items, settings) {
 }
 
 /**
- * Returns the time at which the widget locks, or null for a subscription that was active and
- * renewing at `lastSyncedAt`: a device that has not synced since cannot know its new end date.
+ * Returns the time at which the widget locks, or null for a subscription that could still renew at
+ * `lastSyncedAt`: a device that has not synced since cannot know its new end date.
  */
 export function getWidgetPlanEnd(account, lastSyncedAt) {
-  if (account.isAutoRenewing && getPlan(account, lastSyncedAt) === 'premium') {
+  const canRenew = account.isAutoRenewing || account.subscription?.state === 'gracePeriod';
+  if (canRenew && getPlan(account, lastSyncedAt) === 'premium') {
     return null;
   }
   return getPlanEndsAt(account);

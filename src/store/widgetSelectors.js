@@ -28,7 +28,8 @@ export function selectWidgetState(state) {
   if (hasPlanEnded(selectPlanEnd(state), selectNowMs(state))) {
     return 'locked';
   }
-  if (selectPreferences(state).areWidgetAmountsHidden) {
+  const { areAmountsHidden, areWidgetAmountsHidden } = selectPreferences(state);
+  if (areAmountsHidden || areWidgetAmountsHidden) {
     return 'hidden';
   }
   return selectActiveItemCount(state) === 0 ? 'empty' : 'value';

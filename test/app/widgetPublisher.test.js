@@ -13,6 +13,7 @@ import {
 import { refreshPrices } from '../../src/services/prices/priceRefresh.js';
 import { endSession } from '../../src/services/session/session.js';
 import { preferencesChanged } from '../../src/store/preferencesSlice.js';
+import { buildSubscriberFields } from '../support/billingBuilders.js';
 import { NOW_MS, TODAY, buildItem, buildItemFields, buildQuotes } from '../support/builders.js';
 import { readWidgetDisplay, readWidgetValue } from '../support/widget.js';
 import { readDisplayCases } from '../support/widgetCases.js';
@@ -106,12 +107,15 @@ describe('while offline', () => {
     expect(accessibilityLabel).toContain('Valore di mercato 3.660\u00a0€. Guadagno +42,0%');
   });
 
-  test('hiding amounts removes the holdings from shared storage', async () => {
-    services.store.dispatch(preferencesChanged({ areWidgetAmountsHidden: true }));
-    await flushPromises();
+  test.each(['areWidgetAmountsHidden', 'areAmountsHidden'])(
+    '%s removes the holdings from shared storage',
+    async (preferenceName) => {
+      services.store.dispatch(preferencesChanged({ [preferenceName]: true }));
+      await flushPromises();
 
-    expect(readWidgetValue(services)).toMatchObject({ state: 'hidden', holdings: null });
-  });
+      expect(readWidgetValue(services)).toMatchObject({ state: 'hidden', holdings: null });
+    },
+  );
 
   test('signing out removes the holdings from shared storage', async () => {
     await endSession(services);
@@ -170,6 +174,14 @@ test.each([
   const services = await startDevice({ items: [ITEM], account });
 
   expect(readWidgetValue(services).planEndsAt).toBe(NOW_MS + DAY_MS);
+});
+
+test('a subscription in its grace period has no end date, since it may still renew', async () => {
+  const account = buildSubscriberFields({ state: 'gracePeriod', dayCount: 9 });
+
+  const services = await startDevice({ items: [ITEM], account });
+
+  expect(readWidgetValue(services)).toMatchObject({ state: 'value', planEndsAt: null });
 });
 
 test('a trial that ends while the app is open removes the holdings', async () => {

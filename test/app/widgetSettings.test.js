@@ -1,7 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BILLING_FUNCTIONS } from '../support/billingBuilders.js';
 import { buildItem } from '../support/builders.js';
 import { pressButton, pressByRole } from '../support/interactions.js';
 import { getCurrentRoute, renderApp } from '../support/renderApp.js';
+import { setSwitch } from '../support/setSwitch.js';
 import { readWidgetDisplay } from '../support/widget.js';
 
 const SCENARIO = { route: { name: 'WidgetSettings' }, plan: 'premium', items: [buildItem()] };
@@ -38,10 +40,28 @@ test('choosing Sale shows the sale value', async () => {
 test('Hide amounts leaves only the gold price', async () => {
   await renderApp(SCENARIO);
 
-  const toggle = screen.getByRole('switch', { name: 'Hide amounts' });
-  await act(async () => fireEvent(toggle, 'valueChange', true));
+  await setSwitch('Hide amounts', true);
 
   expect(await findPreview(/^Small widget: Amounts hidden\. Gold €100\.00/)).toBeVisible();
+});
+
+test('Hide amounts cannot be turned off while the whole app hides amounts', async () => {
+  await renderApp({ ...SCENARIO, preferences: { areAmountsHidden: true } });
+
+  expect(screen.getByRole('switch', { name: 'Hide amounts', checked: true })).toHaveProp(
+    'disabled',
+    true,
+  );
+});
+
+test('after unlocking the widget, Back leaves its screen', async () => {
+  await renderApp({ ...SCENARIO, plan: 'free', functions: BILLING_FUNCTIONS });
+  await pressButton('Unlock');
+  await pressButton('Start 7-day free trial');
+
+  await pressButton('Back');
+
+  expect(getCurrentRoute().name).toBe('Main');
 });
 
 test.each([

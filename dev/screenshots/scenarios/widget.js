@@ -37,6 +37,10 @@ export const SCREENSHOTS = [
     }),
   },
   { name: 'hidden', scenario: buildScenario({ preferences: { areWidgetAmountsHidden: true } }) },
+  {
+    name: 'hidden-everywhere',
+    scenario: buildScenario({ preferences: { areAmountsHidden: true } }),
+  },
   { name: 'empty', scenario: buildScenario({ items: [], sales: [] }) },
   { name: 'no-price', scenario: buildScenario({ prices: 'none' }) },
   { name: 'locked', scenario: buildScenario({ plan: 'expired' }) },

@@ -15,6 +15,7 @@ export const messages = {
     },
     hideAmounts: 'Hide amounts',
     hideAmountsNote: 'Show only the gold price',
+    hiddenEverywhereNote: 'The eye on the Dashboard is hiding them here too',
     addTitle: 'How to add it',
     addToHomeScreen: 'Add to Home screen',
     steps: {

@@ -4,7 +4,7 @@ export const messages = {
     previewLabels: { small: 'Widget piccolo: {{summary}}', medium: 'Widget medio: {{summary}}' },
     previewTitle: 'Anteprima',
     previewNote: 'Il prezzo si aggiorna circa ogni 30 minuti, anche ad app chiusa.',
-    writeFailed: 'Non è stato possibile aggiornare il widget: potrebbe mostrare importi vecchi.',
+    writeFailed: 'Aggiornamento del widget non riuscito: potrebbe mostrare gli importi precedenti.',
     lockedNotice: 'Il widget fa parte di Premium.',
     unlock: 'Sblocca',
     valueKindTitle: 'Valore da mostrare',
@@ -15,6 +15,7 @@ export const messages = {
     },
     hideAmounts: 'Nascondi importi',
     hideAmountsNote: 'Mostra solo il prezzo dell’oro',
+    hiddenEverywhereNote: 'L’occhio nel Riepilogo li nasconde anche qui',
     addTitle: 'Come aggiungerlo',
     addToHomeScreen: 'Aggiungi alla Home',
     steps: {

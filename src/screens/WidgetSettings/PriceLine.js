@@ -6,11 +6,11 @@ import { BRAND_COLORS } from '../../theme/colors.js';
 
 const LINE_WIDTH = 2;
 
-/** The widget's price line. `heights` run from 0 at the bottom to 1 at the top. */
+/** The price line, which ends at the right edge. `heights` run from 0 (bottom) to 1 (top). */
 export function PriceLine({ heights }) {
   const gradientId = useId();
   const [{ width, height }, setLayout] = useState({ width: 0, height: 0 });
-  const getX = (fraction) => LINE_WIDTH + (width - 2 * LINE_WIDTH) * fraction;
+  const getX = (fraction) => LINE_WIDTH + (width - LINE_WIDTH) * fraction;
   const getY = (fraction) => LINE_WIDTH + (height - 2 * LINE_WIDTH) * (1 - fraction);
   const linePoints = heights
     .map((fraction, index) => `${getX(index / (heights.length - 1))},${getY(fraction)}`)

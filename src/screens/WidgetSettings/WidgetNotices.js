@@ -25,8 +25,7 @@ export function WidgetNotices() {
           icon="lock-outline"
           message={t('widget.lockedNotice')}
           actionLabel={t('widget.unlock')}
-          // Without the entitlement this opens the Paywall, which returns here after a purchase.
-          onAction={() => openRoute('WidgetSettings')}
+          onAction={() => openRoute('Paywall', { feature: 'widget' })}
         />
       )}
     </>

@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText/AppText.js';
 import { Card } from '../../components/Card/Card.js';
 import { ListCard } from '../../components/Card/ListCard.js';
-import { ListRow } from '../../components/ListRow/ListRow.js';
 import { SectionTitle } from '../../components/SectionTitle/SectionTitle.js';
 import { SegmentedControl } from '../../components/SegmentedControl/SegmentedControl.js';
-import { Toggle } from '../../components/Toggle/Toggle.js';
+import { ToggleRow } from '../../components/Toggle/ToggleRow.js';
 import { usePreference } from '../../hooks/usePreferences.js';
 
 const VALUE_KINDS = ['market', 'sale'];
@@ -13,7 +12,8 @@ const VALUE_KINDS = ['market', 'sale'];
 export function WidgetOptions() {
   const { t } = useTranslation();
   const [valueKind, setValueKind] = usePreference('widgetValueKind');
-  const [areAmountsHidden, setAreAmountsHidden] = usePreference('areWidgetAmountsHidden');
+  const [isHiddenInWidget, setIsHiddenInWidget] = usePreference('areWidgetAmountsHidden');
+  const [isHiddenEverywhere] = usePreference('areAmountsHidden');
   return (
     <>
       <SectionTitle>{t('widget.valueKindTitle')}</SectionTitle>
@@ -29,17 +29,15 @@ export function WidgetOptions() {
         </AppText>
       </Card>
       <ListCard>
-        <ListRow
+        <ToggleRow
           icon="eye-off-outline"
           title={t('widget.hideAmounts')}
-          subtitle={t('widget.hideAmountsNote')}
-          trailing={
-            <Toggle
-              label={t('widget.hideAmounts')}
-              value={areAmountsHidden}
-              onChange={setAreAmountsHidden}
-            />
-          }
+          subtitle={t(
+            isHiddenEverywhere ? 'widget.hiddenEverywhereNote' : 'widget.hideAmountsNote',
+          )}
+          value={isHiddenEverywhere || isHiddenInWidget}
+          isDisabled={isHiddenEverywhere}
+          onChange={setIsHiddenInWidget}
         />
       </ListCard>
     </>

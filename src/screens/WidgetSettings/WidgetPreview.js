@@ -34,7 +34,7 @@ export function WidgetPreview({ size }) {
   return (
     <Hero accessible role="img" aria-label={label} style={frameStyle}>
       <Row align="stretch" style={styles.widgetContent}>
-        <Column style={styles.figures}>
+        <Column isFlexible>
           <Row>
             <ItemArt group="logo" size={18} />
             <WidgetText>Zecchino</WidgetText>
@@ -47,7 +47,9 @@ export function WidgetPreview({ size }) {
         </Column>
         {display.chart && (
           <Column gap="xs" style={styles.chart}>
-            <WidgetText align="right">{display.chart.titleText}</WidgetText>
+            <WidgetText align="right" style={styles.chartTitle}>
+              {display.chart.titleText}
+            </WidgetText>
             <PriceLine heights={display.chart.heights} />
           </Column>
         )}

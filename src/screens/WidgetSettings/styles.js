@@ -13,8 +13,8 @@ export const useStyles = createThemedStyles((colors) => ({
   medium: { width: '100%', maxWidth: MAX_WIDGET_WIDTH },
   widgetContent: { flex: 1, paddingHorizontal: SPACING.lg, paddingVertical: 14 },
   widgetValue: { marginTop: SPACING.xs },
-  figures: { flexShrink: 1, minWidth: '48%' },
-  chart: { flex: 1, minWidth: '25%' },
+  chart: { width: '40%', marginRight: -SPACING.lg },
+  chartTitle: { marginRight: SPACING.lg },
   footnote: { paddingHorizontal: SPACING.xs },
   stepNumber: {
     minWidth: STEP_NUMBER_SIZE,
