@@ -63,7 +63,7 @@ function getFreePhase(account) {
     return { phase: 'trialEnded', dateMs };
   }
   if (isAutoRenewing) {
-    return { phase: 'renewalUnconfirmed', dateMs };
+    return { phase: 'renewalUnconfirmed', dateMs: subscription?.expiresAt ?? null };
   }
   return { phase: subscription?.state === 'revoked' ? 'refunded' : 'premiumEnded', dateMs };
 }

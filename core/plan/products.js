@@ -6,6 +6,11 @@ export const BILLING_PERIODS_BY_PRODUCT_ID = {
 
 export const PRODUCT_IDS = Object.keys(BILLING_PERIODS_BY_PRODUCT_ID);
 
+export const MANAGEMENT_URLS_BY_APP_STORE = {
+  apple: 'https://apps.apple.com/account/subscriptions',
+  google: 'https://play.google.com/store/account/subscriptions',
+};
+
 const MONTH_COUNTS = { yearly: 12, monthly: 1 };
 
 /**

@@ -1,18 +1,20 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { MANAGEMENT_URLS_BY_APP_STORE } from '../../core/plan/products.js';
 import {
   getStatus,
-  openSubscriptionManagement,
   purchase,
   restore,
+  retryVerification,
   startTrial,
 } from '../services/billing/billing.js';
 import { selectCanCallBilling, selectSubscription } from '../store/billingSelectors.js';
 import { useAsyncAction } from './useAsyncAction.js';
+import { useOpenUrl } from './useOpenUrl.js';
 import { useServices } from './useServices.js';
 
-const BILLING_ACTIONS = { startTrial, purchase, restore };
+const BILLING_ACTIONS = { startTrial, purchase, restore, retryVerification };
 
 /**
  * Runs one billing action at a time. `runningAction` is its name. `outcome` and `error` describe
@@ -32,6 +34,7 @@ export function useBilling() {
     startTrial: () => run('startTrial'),
     purchase: (productId) => run('purchase', productId),
     restore: () => run('restore'),
+    retryVerification: () => run('retryVerification'),
     runningAction: isRunning ? actionName : null,
     outcome,
     error,
@@ -42,10 +45,14 @@ export function useBilling() {
 export function useSubscription() {
   const { t } = useTranslation();
   const services = useServices();
+  const openUrl = useOpenUrl();
   const subscription = useSelector(selectSubscription);
   const appStoreName = subscription?.appStore ?? services.appStore.name;
-  const { run: manage } = useAsyncAction(() => openSubscriptionManagement(services, appStoreName));
-  return { subscription, storeName: t(`plan.stores.${appStoreName}`), manage };
+  return {
+    subscription,
+    storeName: t(`plan.stores.${appStoreName}`),
+    manage: () => openUrl(MANAGEMENT_URLS_BY_APP_STORE[appStoreName]),
+  };
 }
 
 /** Refreshes the plan on mount and on return from the app store. Returns whether that failed. */

@@ -154,6 +154,25 @@ describe('purchase', () => {
     expect(screen.getByText('Welcome to Premium')).toBeOnTheScreen();
   });
 
+  test('a failed second check does not ask for another payment', async () => {
+    const functions = { verifyPurchase: { errorCode: 'serviceUnavailable' } };
+    await renderPaywall({ plan: 'expired', functions });
+    await pressButton(SUBSCRIBE_LABEL);
+
+    await pressButton('Check again');
+
+    expect(screen.queryByRole('button', { name: SUBSCRIBE_LABEL })).toBeNull();
+  });
+
+  test('Done closes the Paywall while a purchase is pending', async () => {
+    await renderPaywall({ plan: 'expired', appStore: { sheetResult: 'pending' } });
+    await pressButton(SUBSCRIBE_LABEL);
+
+    await pressButton('Done');
+
+    expect(getCurrentRoute().name).toBe('Main');
+  });
+
   test('an unreachable app store is named in place of the prices', async () => {
     await renderPaywall({ plan: 'expired', appStore: { isReachable: false } });
 

@@ -59,6 +59,17 @@ describe('Subscription screen', () => {
     expect(screen.getByText('Premium is active on this account.')).toBeOnTheScreen();
   });
 
+  test.each([
+    ['trial', 'TaxSummary'],
+    ['free', 'Paywall'],
+  ])('on the %s plan, the tax summary row opens %s', async (plan, expectedRouteName) => {
+    await renderSubscription({ plan });
+
+    await pressButton(/Tax summary/);
+
+    expect(getCurrentRoute().name).toBe(expectedRouteName);
+  });
+
   test('offline, it says that the last known plan applies', async () => {
     await renderSubscription({ account: buildSubscriberFields(), isOnline: false });
 

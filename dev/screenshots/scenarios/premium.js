@@ -63,7 +63,7 @@ export const SCREENSHOTS = [
   }),
   buildPurchaseEntry('success', {}),
 
-  buildSubscriptionEntry('free'),
+  { ...buildSubscriptionEntry('free'), height: 1100 },
   buildSubscriptionEntry('full', generatePortfolio({ itemCount: 20 }), pressRestore),
   buildSubscriptionEntry('trial', { plan: 'trial' }),
   buildSubscriptionEntry('active', { account: buildSubscriberFields() }),
@@ -72,6 +72,11 @@ export const SCREENSHOTS = [
   }),
   buildSubscriptionEntry('grace-period', { account: GRACE_PERIOD_ACCOUNT }),
   buildSubscriptionEntry('on-hold', { account: ON_HOLD_ACCOUNT }),
+  buildSubscriptionEntry('paused', {
+    account: buildSubscriberFields({ state: 'paused', dayCount: -3, appStore: 'google' }),
+  }),
+  buildSubscriptionEntry('refunded', { account: buildSubscriberFields({ state: 'revoked' }) }),
+  buildSubscriptionEntry('unconfirmed', { account: buildSubscriberFields({ dayCount: -20 }) }),
   buildSubscriptionEntry('expired', { plan: 'expired', ...generatePortfolio({ itemCount: 140 }) }),
   buildSubscriptionEntry('offline', {
     account: buildSubscriberFields({ dayCount: -2 }),

@@ -101,7 +101,7 @@ export const messages = {
       today: 'Today',
       start: 'Everything unlocks. No card needed.',
       reminder: 'We remind you that two days are left.',
-      end: 'The trial ends. You pay nothing and keep all of your items.',
+      end: 'The trial ends. You pay nothing and keep every item you added.',
     },
     offers: {
       yearly: {
@@ -130,8 +130,6 @@ export const messages = {
     loadingPrices: 'Loading prices',
     checkAgain: 'Check again',
     success: 'Welcome to Premium',
-    terms: 'Terms',
-    privacy: 'Privacy',
   },
   subscription: {
     title: 'Subscription',
@@ -153,8 +151,18 @@ export const messages = {
     afterTrial: 'After that',
     noCharge: 'Free plan, no charge',
     manageHint: 'Change how you pay, or cancel',
+    resumeHint: 'Turn renewal back on',
     restoreHint: 'If you have already subscribed',
     features: 'Included in Premium',
+    featureNotes: {
+      unlimitedItems: 'The free plan holds {{limit}}',
+      priceAlerts: 'For gold and three other metals',
+      widget: 'Your gold on your home screen',
+      invoiceScan: 'Add items from a photo',
+      spreadsheetImport: 'Excel or CSV, with no row limit',
+      pdfExport: 'Your holdings, ready to print',
+      taxSummary: 'Each year’s gain and estimated tax',
+    },
     dataStays: 'Without Premium you keep every item, and can still edit, sell and back them up.',
     lastKnownPlan: 'We can’t check your plan right now, so the last known one applies.',
     tryPremium: 'Try Premium free',

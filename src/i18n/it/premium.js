@@ -6,7 +6,7 @@ export const messages = {
       widget: 'Widget',
       invoiceScan: 'Scansione fatture',
       spreadsheetImport: 'Importa da Excel',
-      pdfExport: 'Esporta in PDF',
+      pdfExport: 'Report PDF',
       taxSummary: 'Riepilogo fiscale',
     },
     phases: {
@@ -15,7 +15,7 @@ export const messages = {
         summary: 'Fino a {{limit}} oggetti, valutati in tempo reale',
       },
       trial: {
-        title: 'Prova di Premium',
+        title: 'Premium in prova',
         summary_one: 'Resta meno di un giorno di prova',
         summary_other: 'Restano {{count}} giorni di prova',
       },
@@ -27,17 +27,19 @@ export const messages = {
       },
       renewalUnconfirmed: {
         title: 'Rinnovo non confermato',
-        summary: 'Non siamo riusciti a verificare il rinnovo. Premium torna appena ci riusciamo.',
+        summary:
+          'Non abbiamo potuto verificare il rinnovo. Premium torna attivo appena è confermato.',
       },
       cancelled: { title: 'Premium', summary: 'Non si rinnova. Scadenza: {{date}}' },
       gracePeriod: {
         title: 'Premium',
         summary:
-          'Pagamento non riuscito. Aggiornalo su {{store}} per non perdere Premium. Scadenza: {{date}}.',
+          'Rinnovo non riuscito: aggiorna il metodo di pagamento su {{store}}. Ultimo giorno di Premium: {{date}}.',
       },
       onHold: {
         title: 'Premium sospeso',
-        summary: 'Pagamento non riuscito. Aggiornalo su {{store}} e Premium si riattiva.',
+        summary:
+          'Rinnovo non riuscito: aggiorna il metodo di pagamento su {{store}} per riattivare Premium.',
       },
       paused: { title: 'Premium in pausa', summary: 'Riattivalo su {{store}} quando vuoi.' },
       premiumEnded: { title: 'Piano gratuito', summary: 'Premium scaduto: {{date}}' },
@@ -62,7 +64,7 @@ export const messages = {
       },
     },
     notice: {
-      trialReminder: 'Poi non paghi nulla e tieni tutti gli oggetti.',
+      trialReminder: 'Poi non paghi nulla e i tuoi oggetti restano.',
       trialEnded: 'La prova è terminata',
       premiumEnded: 'Premium è scaduto',
       whatStays:
@@ -85,7 +87,7 @@ export const messages = {
   paywall: {
     headlines: {
       general: 'Fai di più con\nZecchino Premium',
-      trial: 'Tieni Premium\nanche dopo la prova',
+      trial: 'Continua con Premium\ndopo la prova',
       unlimitedItems: 'Spazio per ogni\nmoneta e lingotto',
       priceAlerts: 'Scopri quando l’oro\ntocca il tuo prezzo',
       widget: 'Il tuo oro sulla\nschermata Home',
@@ -96,19 +98,19 @@ export const messages = {
     },
     introductions: {
       general: 'Un solo piano sblocca tutto:',
-      unlimitedItems: 'Con Premium superi i {{limit}} oggetti, e in più hai:',
-      priceAlerts: 'Premium include gli avvisi di prezzo, e anche:',
-      widget: 'Premium include i widget, e anche:',
-      invoiceScan: 'Premium include la scansione fatture, e anche:',
-      spreadsheetImport: 'Premium include l’importazione, e anche:',
-      pdfExport: 'Premium include il report in PDF, e anche:',
-      taxSummary: 'Premium include il riepilogo fiscale, e anche:',
+      unlimitedItems: 'Con Premium superi i {{limit}} oggetti e hai anche:',
+      priceAlerts: 'Oltre agli avvisi, Premium include:',
+      widget: 'Oltre ai widget, Premium include:',
+      invoiceScan: 'Oltre alla scansione, Premium include:',
+      spreadsheetImport: 'Oltre all’importazione, Premium include:',
+      pdfExport: 'Oltre al report PDF, Premium include:',
+      taxSummary: 'Oltre al riepilogo fiscale, Premium include:',
     },
     timeline: {
       today: 'Oggi',
       start: 'Si sblocca tutto. Non serve la carta.',
       reminder: 'Ti ricordiamo che mancano due giorni.',
-      end: 'La prova finisce. Non paghi nulla e tieni tutti gli oggetti.',
+      end: 'La prova finisce. Non paghi nulla e i tuoi oggetti restano tutti.',
     },
     offers: {
       yearly: {
@@ -133,12 +135,10 @@ export const messages = {
     startTrial: 'Prova gratis per {{dayCount}} giorni',
     trialStarted: 'Premium è attivo. Fine della prova: {{date}}',
     showOffers: 'Vedi piani e prezzi',
-    showTrial: 'Prima provalo gratis',
+    showTrial: 'Provalo prima gratis',
     loadingPrices: 'Caricamento dei prezzi',
     checkAgain: 'Controlla di nuovo',
     success: 'Premium è tuo',
-    terms: 'Termini',
-    privacy: 'Privacy',
   },
   subscription: {
     title: 'Abbonamento',
@@ -155,15 +155,25 @@ export const messages = {
     billingPeriod: 'Piano',
     renewalDate: 'Data di rinnovo',
     premiumUntil: 'Scadenza',
-    suspendedSince: 'Dal giorno',
+    suspendedSince: 'Dal',
     trialEnd: 'Fine della prova',
     afterTrial: 'Dopo',
     noCharge: 'Nessun addebito',
-    manageHint: 'Cambia pagamento o disdici',
-    restoreHint: 'Se hai già un abbonamento',
+    manageHint: 'Pagamento e disdetta',
+    resumeHint: 'Riattiva il rinnovo',
+    restoreHint: 'Se hai già Premium',
     features: 'Incluso in Premium',
+    featureNotes: {
+      unlimitedItems: 'Il piano gratuito arriva a {{limit}}',
+      priceAlerts: 'Per l’oro e altri tre metalli',
+      widget: 'Il tuo oro sulla Home',
+      invoiceScan: 'Basta una foto',
+      spreadsheetImport: 'Senza limiti di righe',
+      pdfExport: 'Pronto da stampare',
+      taxSummary: 'Plusvalenze e imposta',
+    },
     dataStays:
-      'Senza Premium tieni tutti gli oggetti e puoi ancora modificarli, venderli e farne il backup.',
+      'Anche senza Premium i tuoi oggetti restano, e puoi sempre modificarli, venderli e farne il backup.',
     lastKnownPlan: 'Al momento non possiamo verificare il tuo piano: vale l’ultimo noto.',
     tryPremium: 'Prova Premium gratis',
   },

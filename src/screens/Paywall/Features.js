@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { FREE_ITEM_LIMIT } from '../../../core/plan/plan.js';
 import { AppText } from '../../components/AppText/AppText.js';
-import { FeatureGrid } from '../../components/FeatureGrid/FeatureGrid.js';
 import { Column } from '../../components/Layout/Layout.js';
+import { FeatureGrid } from './FeatureGrid.js';
 import { useStyles } from './styles.js';
 
 export function Features({ feature }) {

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { TRIAL_DAY_COUNT } from '../../../core/plan/planStatus.js';
 import { Button } from '../../components/Button/Button.js';
@@ -38,8 +39,20 @@ export function ManageAction() {
 
 function PurchaseButton({ billing, catalog }) {
   const { t } = useTranslation();
-  if (billing.error?.code === 'purchaseUnconfirmed') {
-    return <Button variant="gold" label={t('paywall.checkAgain')} onPress={billing.restore} />;
+  const navigation = useNavigation();
+  const isChecking = billing.runningAction === 'retryVerification';
+  if (isChecking || billing.error?.code === 'purchaseUnconfirmed') {
+    return (
+      <Button
+        variant="gold"
+        label={t('paywall.checkAgain')}
+        isLoading={isChecking}
+        onPress={billing.retryVerification}
+      />
+    );
+  }
+  if (billing.outcome === 'pending') {
+    return <Button variant="gold" label={t('common.done')} onPress={navigation.goBack} />;
   }
   if (catalog.status === 'failed') {
     return <Button variant="gold" label={t('common.retry')} onPress={catalog.reload} />;

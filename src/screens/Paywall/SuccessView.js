@@ -2,12 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText/AppText.js';
 import { Button } from '../../components/Button/Button.js';
-import { Card } from '../../components/Card/Card.js';
-import { FeatureGrid } from '../../components/FeatureGrid/FeatureGrid.js';
 import { Icon } from '../../components/Icon/Icon.js';
 import { ItemArt } from '../../components/ItemArt/ItemArt.js';
-import { Column } from '../../components/Layout/Layout.js';
+import { Column, Divider } from '../../components/Layout/Layout.js';
 import { Screen } from '../../components/Screen/Screen.js';
+import { FeatureGrid } from './FeatureGrid.js';
 import { PaywallHeader } from './PaywallHeader.js';
 import { useStyles } from './styles.js';
 
@@ -36,9 +35,8 @@ export function SuccessView({ status, onContinue }) {
             </AppText>
           </Column>
         </Column>
-        <Card>
-          <FeatureGrid />
-        </Card>
+        <Divider />
+        <FeatureGrid />
       </Column>
     </Screen>
   );

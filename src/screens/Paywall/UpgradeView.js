@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
+import { LegalLinks } from '../../components/AuthScreen/LegalLinks.js';
 import { Banner } from '../../components/Banner/Banner.js';
 import { BillingNotice } from '../../components/BillingNotice/BillingNotice.js';
 import { Screen } from '../../components/Screen/Screen.js';
@@ -8,10 +9,10 @@ import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
 import { useOffers } from '../../hooks/useOffers.js';
 import { Features } from './Features.js';
 import { Headline } from './Headline.js';
-import { LegalLinks } from './LegalLinks.js';
 import { OfferList } from './OfferList.js';
 import { ManageAction, OfferActions, TrialActions } from './PaywallActions.js';
 import { PaywallHeader } from './PaywallHeader.js';
+import { useStyles } from './styles.js';
 import { TrialTimeline } from './TrialTimeline.js';
 
 const MIN_REGULAR_HEIGHT = 760;
@@ -25,6 +26,7 @@ function getMode(status, preferredMode) {
 }
 
 export function UpgradeView({ feature, status }) {
+  const styles = useStyles();
   const billing = useBilling();
   const catalog = useOffers();
   const { height } = useWindowDimensions();
@@ -37,6 +39,7 @@ export function UpgradeView({ feature, status }) {
   );
   const footer = (
     <>
+      {isCompact && <View style={styles.footerBorder} />}
       <BillingNotice outcome={billing.outcome} error={billing.error} />
       {mode === 'trial' && (
         <TrialActions billing={billing} onShowOffers={() => setPreferredMode('offers')} />
@@ -49,7 +52,9 @@ export function UpgradeView({ feature, status }) {
         />
       )}
       {mode === 'manage' && <ManageAction />}
-      <LegalLinks />
+      <View style={styles.legalLinks}>
+        <LegalLinks routeNames={['Terms', 'Privacy']} />
+      </View>
     </>
   );
 

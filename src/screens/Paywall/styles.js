@@ -6,7 +6,7 @@ export const OFFER_HEIGHT = 68;
 export const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1 },
   header: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.xs },
-  features: { paddingBottom: SPACING.sm },
+  features: { paddingBottom: SPACING.md },
   offer: {
     minHeight: OFFER_HEIGHT,
     flexDirection: 'row',
@@ -20,6 +20,14 @@ export const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   selectedOffer: { borderColor: colors.primary },
+  footerBorder: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    left: 0,
+    height: 1,
+    backgroundColor: colors.border,
+  },
   legalLinks: { marginTop: -SPACING.sm, marginBottom: -SPACING.md },
   successMark: {
     position: 'absolute',

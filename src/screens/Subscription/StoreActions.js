@@ -7,19 +7,22 @@ import { ListRow } from '../../components/ListRow/ListRow.js';
 import { useBilling, useSubscription } from '../../hooks/useBilling.js';
 import { useTheme } from '../../theme/theme.js';
 
-export function StoreActions({ canManage }) {
+const RESUMABLE_PHASES = ['cancelled', 'paused'];
+
+export function StoreActions({ status }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { storeName, manage } = useSubscription();
   const { restore, runningAction, outcome, error } = useBilling();
+  const canResume = RESUMABLE_PHASES.includes(status.phase);
   return (
     <>
       <ListCard>
-        {canManage && (
+        {status.hasSubscription && (
           <ListRow
             icon="credit-card-outline"
             title={t('plan.manage', { store: storeName })}
-            subtitle={t('subscription.manageHint')}
+            subtitle={t(canResume ? 'subscription.resumeHint' : 'subscription.manageHint')}
             trailing={<Icon name="open-in-new" size={18} color="textMuted" />}
             onPress={manage}
           />

@@ -2,8 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText/AppText.js';
 import { Banner } from '../../components/Banner/Banner.js';
 import { Button } from '../../components/Button/Button.js';
-import { Card } from '../../components/Card/Card.js';
-import { FeatureGrid } from '../../components/FeatureGrid/FeatureGrid.js';
 import { FreeItemMeter } from '../../components/FreeItemMeter/FreeItemMeter.js';
 import { PlanSummary } from '../../components/PlanCard/PlanSummary.js';
 import { Screen } from '../../components/Screen/Screen.js';
@@ -13,6 +11,7 @@ import { useStatusRefresh } from '../../hooks/useBilling.js';
 import { useIsOnline } from '../../hooks/useDevice.js';
 import { usePlanStatus } from '../../hooks/usePlanStatus.js';
 import { useRouteAccess } from '../../hooks/useRouteAccess.js';
+import { FeatureList } from './FeatureList.js';
 import { SubscriptionDetails, TrialDetails } from './PlanDetails.js';
 import { StoreActions } from './StoreActions.js';
 
@@ -29,16 +28,14 @@ export function SubscriptionScreen() {
     >
       <PlanSummary />
       {status && (hasRefreshFailed || !isOnline) && (
-        <Banner icon="cloud-off-outline" message={t('subscription.lastKnownPlan')} />
+        <Banner icon="cloud-off-outline" tone="neutral" message={t('subscription.lastKnownPlan')} />
       )}
       {status?.hasSubscription && <SubscriptionDetails status={status} />}
       {status?.phase === 'trial' && <TrialDetails status={status} />}
       {!status?.hasSubscription && <FreeItemMeter />}
-      {status ? <StoreActions canManage={status.hasSubscription} /> : <SkeletonList rowCount={2} />}
+      {status ? <StoreActions status={status} /> : <SkeletonList rowCount={2} />}
       <SectionTitle>{t('subscription.features')}</SectionTitle>
-      <Card>
-        <FeatureGrid />
-      </Card>
+      <FeatureList />
       <AppText variant="caption" color="textMuted" align="center">
         {t('subscription.dataStays')}
       </AppText>

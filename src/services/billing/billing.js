@@ -7,11 +7,6 @@ import { updateClock } from '../device/deviceMonitor.js';
 
 const REJECTION_CODES = ['purchaseInvalid', 'purchaseOwnedByAnotherAccount'];
 
-const MANAGEMENT_URLS = {
-  apple: 'https://apps.apple.com/account/subscriptions',
-  google: 'https://play.google.com/store/account/subscriptions',
-};
-
 /** Has the server check the account's subscriptions with the app store. */
 export function getStatus(services) {
   return callBillingFunction(services, 'getBillingStatus');
@@ -49,6 +44,21 @@ export async function purchase(services, productId) {
 /** Resolves to 'subscribed', 'pending' or 'nothingToRestore'. */
 export async function restore(services) {
   await services.appStore.syncPurchases();
+  return verifyAllPurchases(services);
+}
+
+/** Follows `purchaseUnconfirmed`. Unlike `restore`, it never shows the app store's sign-in. */
+export async function retryVerification(services) {
+  try {
+    return await verifyAllPurchases(services);
+  } catch (error) {
+    throw REJECTION_CODES.includes(error.code)
+      ? error
+      : new AppError('purchaseUnconfirmed', error.message);
+  }
+}
+
+async function verifyAllPurchases(services) {
   const results = await verifyPurchases(services, await services.appStore.listPurchases());
   return getOutcome(services, results) ?? 'nothingToRestore';
 }
@@ -60,10 +70,6 @@ export async function loadOffers({ appStore }) {
     throw new AppError('storeUnavailable', `the app store sells none of ${PRODUCT_IDS.join(', ')}`);
   }
   return offers;
-}
-
-export function openSubscriptionManagement({ links }, appStoreName) {
-  return links.openUrl(MANAGEMENT_URLS[appStoreName]);
 }
 
 /** The app store lists a purchase as unfinished, across restarts, until the server has it. */

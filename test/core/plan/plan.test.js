@@ -90,10 +90,10 @@ describe('getPlanStatus', () => {
     expect(getPlanStatus(account, NOW_MS).dayCount).toBe(expectedDayCount);
   });
 
-  test('the renewal date excludes the leeway', () => {
-    const account = buildAccount(buildSubscriberFields({ dayCount: 30 }));
+  test.each([30, -2, -20])('a renewal date %i days from now excludes the leeway', (dayCount) => {
+    const account = buildAccount(buildSubscriberFields({ dayCount }));
 
-    expect(getPlanStatus(account, NOW_MS).dateMs).toBe(NOW_MS + 30 * DAY_MS);
+    expect(getPlanStatus(account, NOW_MS).dateMs).toBe(NOW_MS + dayCount * DAY_MS);
   });
 });
 
