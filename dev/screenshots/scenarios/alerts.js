@@ -80,6 +80,11 @@ export const SCREENSHOTS = [
     interact: ({ fillField, t }) => fillField(t('alertEditor.threshold'), '110'),
   },
   {
+    name: 'editor-unit',
+    scenario: buildScenario('AlertEditor', { settings: { currency: 'USD' } }),
+    interact: ({ pressButton, t }) => pressButton(`${t('alertEditor.unit')}: $/oz`),
+  },
+  {
     name: 'editor-no-price',
     scenario: buildScenario('AlertEditor', { prices: 'none' }),
     interact: ({ pressButton, t }) => pressButton(t('alertEditor.save')),

@@ -10,7 +10,7 @@ export const messages = {
       denied: 'Notifications are off on this phone.',
       undetermined: 'Allow notifications to get alerts while Zecchino is closed.',
       unavailable:
-        'Push notifications aren’t available right now. You’ll find yours under the bell on the Dashboard.',
+        'Push notifications aren’t available right now. Your alerts still appear under the bell on the Dashboard.',
       turnOn: 'Turn on',
     },
     empty: {
@@ -53,6 +53,7 @@ export const messages = {
     direction: 'Tell me when the price',
     directions: { above: 'Rises above', below: 'Falls below' },
     threshold: 'Target price',
+    thresholdLegend: 'Target',
     unit: 'Unit',
     units: {
       eur_g: { symbol: '€/g', name: 'Euros per gram' },
@@ -66,7 +67,8 @@ export const messages = {
       below:
         'The price is already below this. The alert waits until it climbs above and falls again.',
     },
-    repeatNote: 'You’re told once. The alert re-arms itself when the price moves back by 1%.',
+    repeatNote:
+      'You get one notification. The alert re-arms itself when the price moves back by 1%.',
     noPrice: 'You can save the alert now. It starts with the first price.',
     chartSummary: 'Over the past month the price ranged from {{low}} to {{high}}.',
     save: 'Save alert',

@@ -10,7 +10,7 @@ export const messages = {
       denied: 'Le notifiche sono disattivate su questo telefono.',
       undetermined: 'Consenti le notifiche per ricevere gli avvisi anche ad app chiusa.',
       unavailable:
-        'Le notifiche push al momento non sono disponibili. Trovi le tue sotto la campanella del Riepilogo.',
+        'Le notifiche push al momento non sono disponibili. Per leggere gli avvisi tocca la campanella nel Riepilogo.',
       turnOn: 'Attiva',
     },
     empty: {
@@ -26,8 +26,8 @@ export const messages = {
       distance: '{{distance}} alla soglia',
       near: 'Meno dello {{distance}} alla soglia',
       past: {
-        above: 'Già sopra · attende il prossimo passaggio',
-        below: 'Già sotto · attende il prossimo passaggio',
+        above: 'Già sopra · scatta se scende e risale',
+        below: 'Già sotto · scatta se sale e riscende',
       },
       fired: {
         today: 'Scattato oggi, {{time}}',
@@ -39,12 +39,12 @@ export const messages = {
       noPrice: 'In attesa di un prezzo',
     },
     deletion: { title: 'Eliminare questo avviso?', done: 'Avviso eliminato' },
-    profitNotice: { title: 'Un oggetto va in guadagno', subtitle: 'Gratis con ogni piano' },
+    profitNotice: { title: 'Oggetti in guadagno', subtitle: 'Avviso gratuito, con ogni piano' },
     quietHours: {
       title: 'Ore di silenzio',
-      off: 'Niente notifiche durante la notte',
-      on: 'Ricevi un solo riepilogo alle {{time}}',
-      onInOtherZone: 'Ricevi un solo riepilogo alle {{time}} (fuso {{zone}})',
+      off: 'Rimanda le notifiche al mattino',
+      on: 'Un’unica notifica alle {{time}}',
+      onInOtherZone: 'Un’unica notifica alle {{time}} (fuso {{zone}})',
       from: 'Dalle',
       to: 'Alle',
     },
@@ -54,6 +54,7 @@ export const messages = {
     direction: 'Avvisami quando il prezzo',
     directions: { above: 'Sale sopra', below: 'Scende sotto' },
     threshold: 'Soglia',
+    thresholdLegend: 'Soglia',
     unit: 'Unità',
     units: {
       eur_g: { symbol: '€/g', name: 'Euro al grammo' },
@@ -81,7 +82,7 @@ export const messages = {
     new: 'Nuova',
     offline: 'Sei offline. Le nuove notifiche compaiono appena torni online.',
     empty: {
-      title: 'Ancora niente',
+      title: 'Nessuna notifica',
       message: 'Qui trovi gli avvisi di prezzo e gli oggetti che vanno in guadagno.',
       action: 'Imposta gli avvisi',
     },

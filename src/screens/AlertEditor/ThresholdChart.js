@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { formatMarketPrice } from '../../../core/alerts/alertPrices.js';
+import { formatMarketPrice, getFractionDigits } from '../../../core/alerts/alertPrices.js';
 import { findLowAndHigh } from '../../../core/charts/downsample.js';
-import { AppText } from '../../components/AppText/AppText.js';
 import { Row } from '../../components/Layout/Layout.js';
+import { DashedLegend } from '../../components/LineChart/DashedLegend.js';
+import { ExtremeValue } from '../../components/LineChart/ExtremeValue.js';
 import { LineChart } from '../../components/LineChart/LineChart.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useRangePoints } from '../../hooks/usePrices.js';
@@ -30,30 +31,27 @@ export function ThresholdChart({ fields }) {
   }
 
   const { low, high } = findLowAndHigh(points, 'price');
-  const range = {
+  const summary = t('alertEditor.chartSummary', {
     low: formatMarketPrice(formatters, low, fields),
     high: formatMarketPrice(formatters, high, fields),
-  };
+  });
+  const digitCount = getFractionDigits(fields);
+  const rangeText = [low, high]
+    .map((price) => formatters.formatNumber(price, digitCount, digitCount))
+    .join(' – ');
+  const showsThreshold =
+    threshold > low / MAX_THRESHOLD_RATIO && threshold < high * MAX_THRESHOLD_RATIO;
   const series = [{ key: 'price', color: colors.series[metal], hasArea: true }];
-  if (threshold > low / MAX_THRESHOLD_RATIO && threshold < high * MAX_THRESHOLD_RATIO) {
+  if (showsThreshold) {
     series.push({ key: 'threshold', color: colors.text, isDashed: true });
   }
 
   return (
     <>
-      <LineChart
-        points={points}
-        series={series}
-        height={CHART_HEIGHT}
-        summary={t('alertEditor.chartSummary', range)}
-      />
+      <LineChart points={points} series={series} height={CHART_HEIGHT} summary={summary} />
       <Row canWrap justify="space-between" aria-hidden style={styles.chartCaption}>
-        <AppText variant="caption" color="textMuted">
-          {t('common.rangeNames.1M')}
-        </AppText>
-        <AppText variant="caption" color="textMuted">
-          {range.low} – {range.high}
-        </AppText>
+        <ExtremeValue label={t('common.rangeNames.1M')} amount={rangeText} />
+        {showsThreshold && <DashedLegend label={t('alertEditor.thresholdLegend')} />}
       </Row>
     </>
   );

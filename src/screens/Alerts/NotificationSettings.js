@@ -3,10 +3,8 @@ import { AppError } from '../../../core/errors/appError.js';
 import { ListCard } from '../../components/Card/ListCard.js';
 import { TimeField } from '../../components/Field/TimeField.js';
 import { Column, Row } from '../../components/Layout/Layout.js';
-import { ListRow } from '../../components/ListRow/ListRow.js';
-import { Toggle } from '../../components/Toggle/Toggle.js';
+import { ToggleRow } from '../../components/Toggle/ToggleRow.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import { useStyles } from './styles.js';
@@ -60,18 +58,6 @@ export function NotificationSettings({ onEnableNotice }) {
       />
       {hasQuietWindow && <QuietWindowFields settings={settings} onChange={windowUpdate.run} />}
     </ListCard>
-  );
-}
-
-function ToggleRow({ icon, title, subtitle, value, onChange }) {
-  const isCompact = useIsCompactLayout();
-  return (
-    <ListRow
-      icon={!isCompact && icon}
-      title={title}
-      subtitle={subtitle}
-      trailing={<Toggle label={title} value={value} onChange={onChange} />}
-    />
   );
 }
 
