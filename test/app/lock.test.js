@@ -2,13 +2,18 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { MINUTE_MS } from '../../core/dates/calendarDate.js';
 import { LINKS } from '../../core/links/links.js';
 import { addItem } from '../../src/services/portfolio/portfolioActions.js';
-import { enterNewPinTwice, enterPin, setUpPin, submitSignIn } from '../support/accountSteps.js';
+import {
+  enterNewPinTwice,
+  enterPin,
+  setUpPin,
+  stayInBackground,
+  submitSignIn,
+} from '../support/accountSteps.js';
 import { USER, buildItemFields } from '../support/builders.js';
 import { fillField, pressButton } from '../support/interactions.js';
 import { getCurrentRoute, renderApp } from '../support/renderApp.js';
-import { TEST_PIN } from '../support/sessionSetup.js';
+import { TEST_PIN, WRONG_PIN } from '../support/sessionSetup.js';
 
-const WRONG_PIN = '111111';
 const BIOMETRIC_LOCK = {
   isLocked: true,
   lock: { isBiometricEnabled: true },
@@ -22,12 +27,6 @@ const findDashboardTab = () => screen.findByRole('tab', { name: 'Dashboard' });
 async function restartApp(services) {
   await screen.unmountAsync();
   return renderApp({ isSignedIn: false }, services);
-}
-
-async function stayInBackground({ appState, clock }, durationMs) {
-  await act(async () => appState.setStatus('background'));
-  clock.advanceBy(durationMs);
-  await act(async () => appState.setStatus('active'));
 }
 
 async function renderPinSetup(scenario) {

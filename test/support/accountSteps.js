@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { MAX_PIN_LENGTH } from '../../core/lock/lockPolicy.js';
 import { fillField, pressButton } from './interactions.js';
 import { TEST_PIN } from './sessionSetup.js';
@@ -43,6 +43,12 @@ export async function setUpPin(pin = TEST_PIN) {
   await screen.findByRole('heading', { name: 'Choose a PIN' });
   await enterNewPinTwice(pin);
   await waitFor(() => expect(screen.queryByText('Repeat your PIN')).toBeNull());
+}
+
+export async function stayInBackground({ appState, clock }, durationMs) {
+  await act(async () => appState.setStatus('background'));
+  clock.advanceBy(durationMs);
+  await act(async () => appState.setStatus('active'));
 }
 
 export function enterCode(code) {

@@ -4,6 +4,7 @@ import { saveSession } from '../../src/services/session/session.js';
 import { appUnlocked } from '../../src/store/lockSlice.js';
 
 export const TEST_PIN = '258046';
+export const WRONG_PIN = '111111';
 
 /**
  * Stores what a completed sign-in leaves on the device, so that the app opens on the Dashboard.

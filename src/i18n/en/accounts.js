@@ -91,7 +91,7 @@ export const messages = {
     enteredDigits_other: '{{count}} digits entered',
     wrongPin_one: 'Wrong PIN. {{count}} attempt left, then you will need your password.',
     wrongPin_other: 'Wrong PIN. {{count}} attempts left.',
-    signingOut: 'Wrong PIN. Signing you out…',
+    signingOut: 'Signing you out…',
     biometricPrompt: 'Unlock Zecchino',
     biometrics: { fingerprint: 'Unlock with fingerprint', face: 'Unlock with your face' },
     offer: {

@@ -91,7 +91,7 @@ export const messages = {
     enteredDigits_other: '{{count}} cifre inserite',
     wrongPin_one: 'PIN errato. Resta {{count}} tentativo, poi servirà la password.',
     wrongPin_other: 'PIN errato. Restano {{count}} tentativi.',
-    signingOut: 'PIN errato. Uscita in corso…',
+    signingOut: 'Uscita in corso…',
     biometricPrompt: 'Sblocca Zecchino',
     biometrics: { fingerprint: 'Sblocca con l’impronta', face: 'Sblocca con il volto' },
     offer: {

@@ -1,8 +1,10 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MAX_PIN_ATTEMPTS } from '../../../core/lock/lockPolicy.js';
 import { TextButton } from '../../components/Button/TextButton.js';
 import { BIOMETRIC_ICONS } from '../../components/PinPad/biometricIcons.js';
 import { CurrentPinPad } from '../../components/PinPad/CurrentPinPad.js';
+import { RosetteMessage } from '../../components/Rosette/RosetteMessage.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useBackHandler } from '../../hooks/useBackHandler.js';
 import { useLock, useLockActions } from '../../hooks/useLock.js';
@@ -11,10 +13,20 @@ import { LockPrompt } from './LockPrompt.js';
 
 export function UnlockStep() {
   const { t } = useTranslation();
+  const { failedAttemptCount } = useLock();
   const { unlockWithPin } = useLockActions();
   const biometricKey = useBiometricKey();
   const [isPinForgotten, setIsPinForgotten] = useState(false);
 
+  if (failedAttemptCount >= MAX_PIN_ATTEMPTS) {
+    return (
+      <RosetteMessage
+        icon="lock-alert-outline"
+        title={t('lock.signingOut')}
+        message={t('auth.endReasons.pinAttemptsExceeded.heading')}
+      />
+    );
+  }
   if (isPinForgotten) {
     return <ForgottenPinPrompt onCancel={() => setIsPinForgotten(false)} />;
   }

@@ -1,6 +1,6 @@
 import { isLockDue } from '../../../core/lock/lockPolicy.js';
 import { selectPendingUrl } from '../../store/deviceSlice.js';
-import { lockChanged, selectLock } from '../../store/lockSlice.js';
+import { appLocked, lockChanged, selectLock } from '../../store/lockSlice.js';
 import { observeStore, runWhileSelected } from '../../store/observeStore.js';
 import { selectUserId } from '../../store/sessionSlice.js';
 import { combineStopFunctions } from '../async/combineStopFunctions.js';
@@ -47,8 +47,10 @@ export function startLockMonitor(services) {
     store.dispatch(lockChanged({ isAppActive: status === 'active' }));
   }
 
-  updateBiometricType(services).catch(reportError);
+  handleStatus('active');
   return combineStopFunctions([
+    // Android can destroy the activity and later mount the app again on the same store.
+    () => store.dispatch(appLocked()),
     appState.observeStatus(handleStatus),
     // The link that resumes the app can arrive before the 'active' status.
     observeStore(store, selectPendingUrl, lockIfDue),
