@@ -14,11 +14,19 @@ export const ARTICLE_IDS_BY_SECTION = {
 
 export const ARTICLE_IDS = Object.values(ARTICLE_IDS_BY_SECTION).flat();
 
-/** Returns `{ id, title, body }`. */
+/** Returns `{ id, title, body }`. Quoted text in `body` is the exact label of a control. */
 export function getArticle(language, articleId) {
-  return { id: articleId, ...ARTICLES_BY_LANGUAGE[language][articleId] };
+  const { title, paragraphs } = ARTICLES_BY_LANGUAGE[language][articleId];
+  return { id: articleId, title, body: paragraphs.join('\n\n') };
 }
 
 export function listArticles(language) {
   return ARTICLE_IDS.map((articleId) => getArticle(language, articleId));
+}
+
+/** Returns the ids of the other articles in the section of `articleId`. */
+export function listSiblingArticleIds(articleId) {
+  return Object.values(ARTICLE_IDS_BY_SECTION)
+    .find((articleIds) => articleIds.includes(articleId))
+    .filter((siblingId) => siblingId !== articleId);
 }

@@ -16,14 +16,15 @@ export function formatFineness(purity, decimalSeparator) {
 }
 
 /**
- * Parses the purity calculator's fields. `weightUnit` is 'g' or 'oz'. A field that is invalid, or a
- * blank weight, gives null.
+ * Parses the purity calculator's fields. `weightUnit` is 'grams' or 'troyOunces'. A field that is
+ * invalid, or a blank weight, gives null.
  */
 export function parseAlloyInput({ finenessText, weightText, weightUnit }) {
   const fineness = parseMeasurementInput(finenessText);
   const purity = fineness && interpretPurity(fineness);
   const weight = parseMeasurementInput(weightText);
-  const weightGrams = weight && weightUnit === 'oz' ? convertTroyOuncesToGrams(weight) : weight;
+  const weightGrams =
+    weight && weightUnit === 'troyOunces' ? convertTroyOuncesToGrams(weight) : weight;
   const errors = collectErrors({
     fineness: purity > 1 ? 'purityTooHigh' : validatePositiveNumber(purity, 1),
     weight: weight !== null && validatePositiveNumber(weightGrams, MAX_WEIGHT_GRAMS),

@@ -1,6 +1,11 @@
 import { MIMEType } from 'node:util';
 import { decodeBuffer } from 'encoding-sniffer';
-import { AppError } from '../../core/errors/appError.js';
+import {
+  callService,
+  createServiceError,
+  requireSuccess,
+  sendRequest,
+} from '../http/httpClient.js';
 import { parseNewsFeed } from './parseNewsFeed.js';
 
 const MAX_FEED_BYTES = 5_000_000;
@@ -14,7 +19,7 @@ async function readBody(response) {
   for await (const chunk of response.body) {
     sizeBytes += chunk.length;
     if (sizeBytes > MAX_FEED_BYTES) {
-      throw new Error(`response exceeds ${MAX_FEED_BYTES} bytes`);
+      throw createServiceError(`the response exceeds ${MAX_FEED_BYTES} bytes`);
     }
     chunks.push(chunk);
   }
@@ -22,10 +27,8 @@ async function readBody(response) {
 }
 
 async function fetchFeedEntries(feedUrl, timeoutMs) {
-  const response = await fetch(feedUrl, { signal: AbortSignal.timeout(timeoutMs) });
-  if (!response.ok) {
-    throw new Error(`response status is HTTP ${response.status}`);
-  }
+  const response = await sendRequest(feedUrl, { timeoutMs, redirect: 'follow' });
+  requireSuccess(response);
   const contentType = new MIMEType(response.headers.get('content-type') ?? 'application/xml');
   const xml = decodeBuffer(await readBody(response), {
     transportLayerEncodingLabel: contentType.params.get('charset'),
@@ -48,17 +51,17 @@ export function createHttpNewsFeed({ feedUrlsByLanguage, timeoutMs, logWarning }
     async fetchEntries(language) {
       const feeds = await Promise.all(
         feedUrlsByLanguage[language].map((feedUrl, index) =>
-          fetchFeedEntries(feedUrl, timeoutMs).catch((error) => {
-            // A feed URL may hold an API key, and some errors quote the URL.
-            const cause = error.message.replaceAll(feedUrl, 'its URL');
-            logWarning(`news feed at index ${index} of language ${language} failed: ${cause}`);
+          callService(`news feed ${index} of language ${language}`, () =>
+            fetchFeedEntries(feedUrl, timeoutMs),
+          ).catch((error) => {
+            logWarning(error.message);
             return null;
           }),
         ),
       );
       const loadedFeeds = feeds.filter(Boolean);
       if (loadedFeeds.length === 0) {
-        throw new AppError('serviceUnavailable', `every news feed of language ${language} failed`);
+        throw createServiceError(`every news feed of language ${language} failed`);
       }
       const entries = loadedFeeds.flatMap((feedEntries) =>
         sortNewestFirst(feedEntries).slice(0, MAX_ENTRIES_PER_FEED),

@@ -145,6 +145,14 @@ describe('without an answer from a model', () => {
   });
 });
 
+test('an article of the manual opens another of its section', async () => {
+  await renderApp({ route: { name: 'ManualArticle', params: { articleId: 'gain' } } });
+
+  await pressButton('Buy and sell spreads');
+
+  expect(screen.getByText(getArticle('en', 'spreads').body)).toBeVisible();
+});
+
 test('every route that the manual opens exists and has a button label', async () => {
   const { i18n } = await renderApp();
   const { routeNames } = navigationRef.getRootState();

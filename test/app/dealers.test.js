@@ -38,7 +38,7 @@ describe('location', () => {
 
   test("is used on return from the phone's settings", async () => {
     const { appState, location } = await renderApp({ route, locationPermission: 'denied' });
-    await screen.findByText('Location is off');
+    await screen.findByText('Location isn’t allowed');
 
     location.permissionStatus = 'granted';
     await act(async () => appState.setStatus('active'));
@@ -67,7 +67,7 @@ describe('city search', () => {
   test('sorts dealers from a city found by its English name', async () => {
     await renderApp({ route, locationPermission: 'denied' });
 
-    await fillField('Search a city', 'Naples');
+    await fillField('Search for a city', 'Naples');
     await pressButton(/^Napoli/);
 
     expect(await findNearestDealerLink()).toHaveAccessibleName('Directions: Aurum24 (Daval srl)');
@@ -75,7 +75,7 @@ describe('city search', () => {
 
   test('offers Maps for a name that matches no city', async () => {
     const { links } = await renderApp({ route });
-    await fillField('Search a city', 'Lisbon');
+    await fillField('Search for a city', 'Lisbon');
     await screen.findByText('No city found');
 
     await pressButton('Search this area in Maps');

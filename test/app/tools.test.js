@@ -142,6 +142,16 @@ describe('the purity calculator', () => {
     expect(screen.getByText('€658.13')).toBeVisible();
   });
 
+  test('converts a weight in troy ounces', async () => {
+    await renderApp({ route: PURITY });
+    await fillField('Weight', '2');
+
+    await pressButton('Weight unit: g');
+    await pressByRole('radio', 'Troy ounces');
+
+    expect(screen.getByText('62.21 g, of which 46.66 g is fine gold')).toBeVisible();
+  });
+
   test('explains an impossible fineness', async () => {
     await renderApp({ route: PURITY });
 

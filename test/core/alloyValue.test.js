@@ -1,7 +1,12 @@
 import { calculateAlloyValue, parseAlloyInput } from '../../core/valuation/alloyValue.js';
 
 function parseInput(overrides) {
-  return parseAlloyInput({ finenessText: '750', weightText: '10', weightUnit: 'g', ...overrides });
+  return parseAlloyInput({
+    finenessText: '750',
+    weightText: '10',
+    weightUnit: 'grams',
+    ...overrides,
+  });
 }
 
 test('10 g of 18K at €100/g is worth €750.00 and sells for €727.50 at a 3% spread', () => {
@@ -24,7 +29,7 @@ test.each([
 });
 
 test('converts a weight in troy ounces to grams', () => {
-  expect(parseInput({ weightText: '2', weightUnit: 'oz' }).weightGrams).toBe(62.207);
+  expect(parseInput({ weightText: '2', weightUnit: 'troyOunces' }).weightGrams).toBe(62.207);
 });
 
 test('a blank weight is not an error', () => {

@@ -6,7 +6,9 @@ import italianPhrases from '../../core/manual/searchData/italianPhrases.json' wi
 import { searchManual } from '../../core/manual/searchManual.js';
 import { LANGUAGES } from '../../core/settings/settings.js';
 import { splitWords } from '../../core/text/splitWords.js';
+import { CATALOGS as ENGLISH_CATALOGS } from '../../src/i18n/en/index.js';
 import { messages as englishMessages } from '../../src/i18n/en/tools.js';
+import { CATALOGS as ITALIAN_CATALOGS } from '../../src/i18n/it/index.js';
 import { messages as italianMessages } from '../../src/i18n/it/tools.js';
 import * as heldOutQuestionSets from '../benchmarks/heldOutQuestions.js';
 
@@ -43,6 +45,10 @@ const SUGGESTED_QUESTIONS = Object.entries({ en: englishMessages, it: italianMes
       articleId,
     ]),
 );
+
+function listStrings(value) {
+  return typeof value === 'string' ? [value] : Object.values(value).flatMap(listStrings);
+}
 
 test.each([...EVERYDAY_QUESTIONS, ...SUGGESTED_QUESTIONS])(
   'in %s, "%s" finds %s first',
@@ -88,6 +94,18 @@ test.each([
   ['Italian search phrases', italianPhrases],
 ])('the %s have exactly the ids of the table of contents', (description, entriesById) => {
   expect(Object.keys(entriesById).sort()).toEqual([...ARTICLE_IDS].sort());
+});
+
+test.each([
+  ['en', ENGLISH_CATALOGS],
+  ['it', ITALIAN_CATALOGS],
+])('in %s, every label that the manual quotes exists in the app', (language, catalogs) => {
+  const appLabels = listStrings(catalogs);
+  const quotedLabels = listArticles(language)
+    .flatMap(({ body }) => [...body.matchAll(/[“«](.+?)[”»]/g)])
+    .map(([, label]) => label);
+
+  expect(quotedLabels.filter((label) => !appLabels.includes(label))).toEqual([]);
 });
 
 test('no held-out question is indexed', () => {

@@ -161,9 +161,7 @@ test('one failing feed does not discard the others', async () => {
 test('logs a failing feed by its index, without its URL', async () => {
   await fetchEntries([{ body: buildRss({}) }, { status: 404 }]);
 
-  expect(warnings).toEqual([
-    'news feed at index 1 of language it failed: response status is HTTP 404',
-  ]);
+  expect(warnings).toEqual(['news feed 1 of language it: the response status is HTTP 404']);
 });
 
 test.each([

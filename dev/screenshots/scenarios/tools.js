@@ -48,6 +48,11 @@ function withAnswer(answer, videoIdsByArticleId = {}) {
 }
 
 const sampleNews = buildSampleNews('en', NOW_MS);
+const sampleImageUrl = `data:image/svg+xml,${encodeURIComponent(
+  '<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 200 100"><path fill="#3b2f1c" d="M0 0h200v100H0z"/>' +
+    '<g fill="#d4af37" stroke="#f4de8e" stroke-width="3"><circle cx="78" cy="54" r="26"/><circle cx="116" cy="48" r="32"/></g></svg>',
+)}`;
+const illustratedNews = sampleNews.map((entry) => ({ ...entry, imageUrl: sampleImageUrl }));
 const sampleAnswer = {
   kind: 'answer',
   articleId: 'recordSale',
@@ -106,6 +111,9 @@ export const SCREENSHOTS = [
   defineScreenshot('ratio', 'offline', OFFLINE),
 
   defineScreenshot('purity', 'weight', {}, fillKey('purityCalculator.weight', '12,5')),
+  defineScreenshot('purity', 'unit', {}, ({ pressButton, t }) =>
+    pressButton(`${t('itemForm.weightUnit')}: g`),
+  ),
   defineScreenshot('purity', 'invalid', {}, fillKey('purityCalculator.fineness', '1200')),
   defineScreenshot('purity', 'loading', LOADING),
   defineScreenshot('purity', 'no-prices', NO_PRICES),
@@ -122,7 +130,8 @@ export const SCREENSHOTS = [
   defineScreenshot('dealers', 'offline', { ...LOCATED, ...OFFLINE }),
   { ...defineScreenshot('dealers', 'no-map', { ...LOCATED, mapProvider: 'google' }), height: 2000 },
 
-  defineScreenshot('news', 'list', withNews(sampleNews)),
+  defineScreenshot('news', 'list', withNews(illustratedNews)),
+  defineScreenshot('news', 'no-images', withNews(sampleNews)),
   defineScreenshot('news', 'loading', { functions: { getNews: { isPending: true } } }),
   defineScreenshot('news', 'empty', withNews([])),
   defineScreenshot('news', 'error'),

@@ -13,6 +13,7 @@ import { Icon } from '../Icon/Icon.js';
 import { Column, Row } from '../Layout/Layout.js';
 import { ExtremeValue } from '../LineChart/ExtremeValue.js';
 import { LineChart } from '../LineChart/LineChart.js';
+import { TimeAxis } from '../LineChart/TimeAxis.js';
 import { RangeSelector } from '../RangeSelector/RangeSelector.js';
 import { CHART_HEIGHT, styles } from './styles.js';
 
@@ -62,7 +63,8 @@ export function MarketChartCard({ title, series, valueKey, metal, initialRange, 
               })}
             />
           </View>
-          <Row canWrap justify="space-between">
+          <TimeAxis points={points} />
+          <Row canWrap justify="space-between" style={styles.extremes}>
             <ExtremeValue label={t('marketChart.low')} amount={formatValue(low)} />
             <ExtremeValue label={t('marketChart.high')} amount={formatValue(high)} />
           </Row>

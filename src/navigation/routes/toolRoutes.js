@@ -15,7 +15,7 @@ export const TOOL_ROUTES = {
   Dealers: { component: DealersScreen },
   GoldSilverRatio: { component: GoldSilverRatioScreen },
   Manual: { component: ManualScreen },
-  ManualArticle: { component: ManualArticleScreen },
+  ManualArticle: { component: ManualArticleScreen, getId: ({ params }) => params.articleId },
   MetalDetail: { component: MetalDetailScreen },
   News: { component: NewsScreen },
   PurityCalculator: { component: PurityCalculatorScreen },

@@ -14,7 +14,8 @@ import { useErrorText } from '../../hooks/useErrorText.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useNews } from '../../hooks/useNews.js';
 import { SPACING } from '../../theme/tokens.js';
-import { NewsCard, NewsSkeleton } from './NewsCard.js';
+import { NewsCard } from './NewsCard.js';
+import { NewsSkeleton } from './NewsSkeleton.js';
 import { styles } from './styles.js';
 
 const ENTRY_FILTERS = {
@@ -61,7 +62,7 @@ export function NewsScreen() {
       <FlashList
         data={newsList?.entries.filter(ENTRY_FILTERS[filterName]) ?? []}
         keyExtractor={({ url }) => url}
-        renderItem={({ item, index }) => <NewsCard entry={item} isFeatured={index === 0} />}
+        renderItem={({ item, index }) => <NewsCard entry={item} isFirst={index === 0} />}
         // Otherwise new entries are inserted above the viewport, out of sight.
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={header}

@@ -11,10 +11,11 @@ import { useKaratLabel } from './useKaratLabel.js';
 
 const MISSING_VALUE = '–';
 
-/** `purity` and `alloyValue` are null while their fields are invalid or blank. */
-export function AlloyValueCard({ purity, alloyValue, eurPerGram, sellSpreadPct }) {
+/** `purity`, `weightGrams` and `alloyValue` are null while their fields are invalid or blank. */
+export function AlloyValueCard({ purity, weightGrams, alloyValue, eurPerGram, sellSpreadPct }) {
   const { t } = useTranslation();
-  const { displayCurrency, displayUnitsPerEur, formatPercent, formatPrice } = useFormatters();
+  const { displayCurrency, displayUnitsPerEur, formatGrams, formatPercent, formatPrice } =
+    useFormatters();
   const getKaratLabel = useKaratLabel();
   // These are not the user's holdings, so they stay visible while amounts are hidden.
   const formatCents = (cents) => formatPrice((cents / 100) * displayUnitsPerEur, displayCurrency);
@@ -38,6 +39,14 @@ export function AlloyValueCard({ purity, alloyValue, eurPerGram, sellSpreadPct }
           <QuoteStatus />
         </Column>
         <Divider />
+        <AppText weight="medium">
+          {alloyValue
+            ? t('purityCalculator.goldContent', {
+                weight: formatGrams(weightGrams),
+                fineGold: formatGrams(alloyValue.fineGoldGrams),
+              })
+            : t('purityCalculator.inputPrompt')}
+        </AppText>
         <StatRow>
           <Stat
             label={t('purityCalculator.marketValue')}

@@ -13,12 +13,11 @@ import { AppText } from '../../components/AppText/AppText.js';
 import { Chip, ChipRow } from '../../components/Chip/Chip.js';
 import { DecimalField } from '../../components/Field/DecimalField.js';
 import { FieldPair } from '../../components/Field/Field.js';
+import { WeightField } from '../../components/Field/WeightField.js';
 import { MissingQuote } from '../../components/MarketChartCard/MissingQuote.js';
 import { QuoteBanner } from '../../components/QuoteStatus/QuoteBanner.js';
 import { Screen } from '../../components/Screen/Screen.js';
 import { SectionTitle } from '../../components/SectionTitle/SectionTitle.js';
-import { OptionSheet } from '../../components/Sheet/OptionSheet.js';
-import { useDisclosure } from '../../hooks/useDisclosure.js';
 import { useErrorText } from '../../hooks/useErrorText.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useGoldEurPerGram } from '../../hooks/usePrices.js';
@@ -26,8 +25,6 @@ import { useSettings } from '../../hooks/useSettings.js';
 import { AlloyValueCard } from './AlloyValueCard.js';
 import { KaratTable } from './KaratTable.js';
 import { useKaratLabel } from './useKaratLabel.js';
-
-const WEIGHT_UNITS = ['g', 'oz'];
 
 export function PurityCalculatorScreen() {
   const { t } = useTranslation();
@@ -53,13 +50,11 @@ export function PurityCalculatorScreen() {
 
 function Calculator({ eurPerGram }) {
   const { t } = useTranslation();
-  const { formatGrams } = useFormatters();
   const getErrorText = useErrorText();
   const { settings } = useSettings();
-  const unitSheet = useDisclosure();
   const [finenessText, setFinenessText] = useState('750');
   const [weightText, setWeightText] = useState('');
-  const [weightUnit, setWeightUnit] = useState('g');
+  const [weightUnit, setWeightUnit] = useState('grams');
 
   const { errors, purity, weightGrams } = parseAlloyInput({ finenessText, weightText, weightUnit });
   const pricing = { eurPerGram, sellSpreadPct: getSellSpreadPct(settings, CUSTOM_TYPE_ID) };
@@ -67,23 +62,23 @@ function Calculator({ eurPerGram }) {
 
   return (
     <>
-      <AlloyValueCard purity={purity} alloyValue={alloyValue} {...pricing} />
+      <AlloyValueCard
+        purity={purity}
+        weightGrams={weightGrams}
+        alloyValue={alloyValue}
+        {...pricing}
+      />
       <KaratChips purity={purity} onSelectFineness={setFinenessText} />
       <FieldPair>
-        <DecimalField
+        <WeightField
           label={t('purityCalculator.weight')}
           placeholder="0"
           unit={weightUnit}
-          unitLabel={t('purityCalculator.weightUnit')}
-          onPressUnit={unitSheet.open}
+          onChangeUnit={setWeightUnit}
           value={weightText}
           onChangeText={setWeightText}
           error={getErrorText(errors.weight)}
-          hint={
-            alloyValue
-              ? t('purityCalculator.fineGold', { grams: formatGrams(alloyValue.fineGoldGrams) })
-              : t('purityCalculator.weightHint')
-          }
+          hint={t('purityCalculator.weightHint')}
         />
         <DecimalField
           label={t('purityCalculator.fineness')}
@@ -93,17 +88,6 @@ function Calculator({ eurPerGram }) {
           hint={t('purityCalculator.finenessHint')}
         />
       </FieldPair>
-      <OptionSheet
-        isOpen={unitSheet.isOpen}
-        title={t('purityCalculator.weightUnit')}
-        options={WEIGHT_UNITS.map((value) => ({
-          value,
-          label: t(`purityCalculator.weightUnits.${value}`),
-        }))}
-        value={weightUnit}
-        onSelect={setWeightUnit}
-        onClose={unitSheet.close}
-      />
     </>
   );
 }

@@ -14,6 +14,8 @@ import { BRAND_COLORS } from '../../theme/colors.js';
 import { SPACING } from '../../theme/tokens.js';
 
 const ASPECT_RATIO = 16 / 9;
+// YouTube requires an embedded player to be at least this high.
+const MIN_PLAYER_HEIGHT = 200;
 
 /** Route params: `videoId`, `title` and `byline`. */
 export function VideoScreen({ route }) {
@@ -52,7 +54,7 @@ function PlayerFrame({ videoId, embed }) {
   const { t } = useTranslation();
   const { VideoPlayer } = useServices();
   const { width } = useWindowDimensions();
-  const height = width / ASPECT_RATIO;
+  const height = Math.max(MIN_PLAYER_HEIGHT, width / ASPECT_RATIO);
   return (
     <Hero style={{ height, marginHorizontal: -SPACING.gutter, overflow: 'hidden' }}>
       <VideoPlayer videoId={videoId} width={width} height={height} {...embed.callbacks} />
