@@ -1,5 +1,5 @@
 import { MAX_ALERT_COUNT } from '../alerts/priceAlert.js';
-import { getChangedFields } from '../sync/mutationResults.js';
+import { hasChangedFields } from '../sync/mutationResults.js';
 import { calculateQuantityRemaining } from '../sync/restoreMutation.js';
 
 /** Returns the `priceAlerts` that the account lacks, as many as its limit leaves room for. */
@@ -45,6 +45,6 @@ export function planRestore(backup, { itemsById, attachmentsById, alertsById, se
     ),
     existingItemCount: backup.items.length - items.length,
     missingAttachmentCount: missingAttachmentIds.size,
-    hasDifferentSettings: Object.keys(getChangedFields(settings, backup.settings)).length > 0,
+    hasDifferentSettings: hasChangedFields(settings, backup.settings),
   };
 }

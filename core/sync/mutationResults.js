@@ -32,8 +32,11 @@ function incrementVersion(record) {
 
 /** Returns the result of an edit that is not later than `record`: a repeat, or a lost conflict. */
 export function resolveOutdatedEdit(record, fields) {
-  const isAlreadyApplied = Object.keys(getChangedFields(record, fields)).length === 0;
-  return isAlreadyApplied ? NO_CHANGES : { rejectionCode: 'superseded' };
+  return hasChangedFields(record, fields) ? { rejectionCode: 'superseded' } : NO_CHANGES;
+}
+
+export function hasChangedFields(record, fields) {
+  return Object.keys(getChangedFields(record, fields)).length > 0;
 }
 
 /** Returns the entries of `fields` that differ from `record`. */

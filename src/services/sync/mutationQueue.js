@@ -2,6 +2,7 @@ import { AppError } from '../../../core/errors/appError.js';
 import { applyMutation } from '../../../core/sync/applyMutation.js';
 import { isBulkMutation } from '../../../core/sync/bulkChunks.js';
 import { calculateUpdatedAt } from '../../../core/sync/mutationTime.js';
+import { getBaseFields } from '../../../core/sync/rebaseEdit.js';
 import {
   mutationCommitted,
   mutationQueued,
@@ -9,6 +10,7 @@ import {
   mutationRemoved,
   mutationUpdated,
   mutationsLoaded,
+  selectSyncStatus,
 } from '../../store/mutationsSlice.js';
 import { selectRecords } from '../../store/portfolioSelectors.js';
 import { selectUserId } from '../../store/sessionSlice.js';
@@ -50,6 +52,7 @@ export function createMutationQueue(services) {
       throw new AppError('signedOut', `the session ended before the ${type} mutation was stored`);
     }
     const records = selectRecords(store.getState());
+    const isSentAtOnce = selectSyncStatus(store.getState()) === 'synced';
     lastSequence += 1;
     const mutation = {
       schemaVersion: MUTATION_SCHEMA_VERSION,
@@ -59,6 +62,7 @@ export function createMutationQueue(services) {
       status: 'pending',
       type,
       payload,
+      baseFields: isSentAtOnce ? null : getBaseFields(records, { type, payload }),
       itemName: records.items[payload.itemId]?.name ?? payload.fields?.name ?? null,
       updatedAt: calculateUpdatedAt(records, { type, payload }, getServerTimeMs(services)),
     };

@@ -1,12 +1,24 @@
 import { MINUTE_MS } from '../../../core/dates/calendarDate.js';
 import { isBulkMutation } from '../../../core/sync/bulkChunks.js';
 import { calculateUpdatedAt } from '../../../core/sync/mutationTime.js';
+import { rebaseEdit } from '../../../core/sync/rebaseEdit.js';
 import { selectPendingMutations } from '../../store/mutationsSlice.js';
 import { observeStore } from '../../store/observeStore.js';
 import { selectReplica } from '../../store/replicaSlice.js';
 import { getServerTimeMs } from './serverTime.js';
 
 const CLOCK_TOLERANCE_MS = MINUTE_MS;
+
+/** Returns `mutation` itself if it is ready to send, and otherwise a corrected copy. */
+function correctMutation(services, mutation) {
+  const replica = selectReplica(services.store.getState());
+  const updatedAt = calculateUpdatedAt(replica, mutation, getServerTimeMs(services));
+  const wasClockFast = mutation.updatedAt > updatedAt + CLOCK_TOLERANCE_MS;
+  if (wasClockFast) {
+    return { ...mutation, updatedAt };
+  }
+  return mutation.baseFields ? rebaseEdit(replica, mutation) : mutation;
+}
 
 /**
  * Replays the pending mutations in order, now and as they arrive. Calls `onSuccess` after each
@@ -35,11 +47,10 @@ export function startReplay(services, { persistence, onSuccess, onError }) {
 
   async function replayMutation(mutation) {
     mutationQueue.markAsSent(mutation);
-    const replica = selectReplica(store.getState());
-    const updatedAt = calculateUpdatedAt(replica, mutation, getServerTimeMs(services));
-    // The device's clock was fast. The correction is stored first, so that a repeat is identical.
-    if (mutation.updatedAt > updatedAt + CLOCK_TOLERANCE_MS) {
-      await mutationQueue.updateMutation({ ...mutation, updatedAt });
+    const correctedMutation = correctMutation(services, mutation);
+    // A correction is stored before it is sent, so that a repeated request is identical.
+    if (correctedMutation !== mutation) {
+      await mutationQueue.updateMutation(correctedMutation);
       return;
     }
     const result = await backend.records.commitMutation(mutation);

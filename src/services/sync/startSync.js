@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../../../core/dates/calendarDate.js';
 import { mergeChanges } from '../../../core/sync/records.js';
 import { selectIsForeground, selectIsOnline } from '../../store/deviceSlice.js';
 import {
@@ -14,14 +15,26 @@ import { createRetryTimer } from '../async/retryTimer.js';
 import { startConnection } from './connection.js';
 import { readLocalReplica, startReplicaPersistence } from './localReplica.js';
 
+// Below the five minutes by which firestore.rules lets `updatedAt` lead server time.
+const MAX_BACKGROUND_MS = 2 * MINUTE_MS;
+
 function selectActiveConnectionNumber(state) {
   return selectIsLocalDataOpen(state) && selectIsOnline(state) && selectConnectionNumber(state);
 }
 
-/** Skips the backoff when the user returns to the app. */
-function retryOnForeground(store) {
+/**
+ * Reconnects when the user returns to the app after a failure, which skips the backoff, or after
+ * MAX_BACKGROUND_MS, in which the session can have ended or the device's clock can have been set.
+ */
+function reconnectOnForeground({ store, clock }) {
+  let backgroundStartMs = clock.now();
   return observeStore(store, selectIsForeground, (isForeground) => {
-    if (isForeground && selectSyncErrorCode(store.getState())) {
+    if (!isForeground) {
+      backgroundStartMs = clock.now();
+      return;
+    }
+    const isConnectionStale = Math.abs(clock.now() - backgroundStartMs) > MAX_BACKGROUND_MS;
+    if (isConnectionStale || selectSyncErrorCode(store.getState())) {
       store.dispatch(syncRequested());
     }
   });
@@ -63,7 +76,7 @@ export function startSync(services, userId) {
       runWhileSelected(store, selectActiveConnectionNumber, () =>
         startConnection(services, { userId, persistence }),
       ),
-      retryOnForeground(store),
+      reconnectOnForeground(services),
       persistence.stop,
     ]);
   }

@@ -10,12 +10,14 @@ import { createVersionedServer } from '../../fakes/backend/versionedServer.js';
 import { NOW_MS, buildItem, buildItemFields, buildSale } from '../../support/builders.js';
 import { CHANNEL_NAMES, createSteppedDevice } from './steppedDevice.js';
 
+const SIMULATION_COUNT = 60;
+
 // Each builder gets a random item and sale of the device's view, a new id and a random integer.
 const PAYLOAD_BUILDERS = {
   createItem: ({ id }) => ({ itemId: id, fields: buildItemFields({ quantity: 5 }) }),
   updateItem: ({ item, id, value }) => ({
     itemId: item?.id,
-    fields: { name: id, quantity: 2 + value },
+    fields: value % 2 === 0 ? { name: id, quantity: 2 + value } : { totalFees: value % 3 },
   }),
   deleteItem: ({ item }) => ({ itemId: item?.id }),
   createSale: ({ item, id, value }) => ({
@@ -87,84 +89,82 @@ async function runUntilSynced(devices) {
   }
 }
 
-/** Runs `steps` on two devices, then lets both sync. `onStep` gets the simulation after each step. */
-async function runSimulation(steps, onStep = () => {}) {
+/** Returns the createItem mutations among `confirmedMutations` whose item the device lacks. */
+function listMissingCreations({ services }, confirmedMutations) {
+  if (!services.select(selectIsLocalDataOpen)) {
+    return [];
+  }
+  const { items } = services.select(selectRecords);
+  return confirmedMutations.filter(
+    ({ type, payload }) => type === 'createItem' && !items[payload.itemId],
+  );
+}
+
+/** Runs `steps` on two devices, then lets both sync. */
+async function runSimulation(steps) {
   jest.setSystemTime(NOW_MS);
   const server = createVersionedServer({ items: [buildItem({ id: 'shared', quantity: 5 })] });
   const devices = ['first', 'second'].map((name) => createSteppedDevice(server, name));
-  const simulation = { server, devices, confirmedMutationsByDevice: [[], []] };
+  const mutationsByDevice = [[], []];
+  const missingCreations = [];
   await runUntilSynced(devices);
 
   for (const step of steps) {
+    const device = devices[step.deviceIndex];
+    const confirmedMutations = mutationsByDevice[step.deviceIndex];
     const runAction = STEP_ACTIONS[step.action] ?? enqueueEdit;
-    runAction(
-      devices[step.deviceIndex],
-      step,
-      simulation.confirmedMutationsByDevice[step.deviceIndex],
-    );
+    runAction(device, step, confirmedMutations);
     await flushPromises();
-    onStep(simulation);
+    missingCreations.push(...listMissingCreations(device, confirmedMutations));
   }
   await runUntilSynced(devices);
   devices.forEach((device) => device.services.stop());
-  return simulation;
+  return { server, devices, confirmedMutations: mutationsByDevice.flat(), missingCreations };
 }
 
-function assertForAnySteps(checkSteps) {
-  return fc.assert(fc.asyncProperty(stepsArbitrary, checkSteps), {
-    numRuns: 60,
-    endOnFailure: true,
-  });
-}
+// Each test checks one property of the same seeded simulations.
+const simulations = [];
 
-beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] }));
-afterEach(() => jest.useRealTimers());
+beforeAll(async () => {
+  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
+  for (const steps of fc.sample(stepsArbitrary, SIMULATION_COUNT)) {
+    simulations.push(await runSimulation(steps));
+  }
+  jest.useRealTimers();
+});
 
-test('both devices converge on the server’s records', () =>
-  assertForAnySteps(async (steps) => {
-    const { server, devices } = await runSimulation(steps);
-
+test('both devices converge on the server’s records', () => {
+  for (const { server, devices } of simulations) {
     const { account, snapshots, ...expectedRecords } = server.records;
-    for (const { services } of devices) {
-      expect(services.select(selectRecords)).toEqual(expectedRecords);
-    }
-  }));
 
-test('every confirmed edit is applied once or shown as not applied', () =>
-  assertForAnySteps(async (steps) => {
-    const { server, devices, confirmedMutationsByDevice } = await runSimulation(steps);
+    const recordsByDevice = devices.map(({ services }) => services.select(selectRecords));
 
-    const rejectedMutations = devices.flatMap(({ services }) =>
-      services.select(selectRejectedMutations),
-    );
+    expect(recordsByDevice).toEqual([expectedRecords, expectedRecords]);
+  }
+});
+
+test('every confirmed edit is applied or shown as not applied', () => {
+  for (const { server, devices, confirmedMutations } of simulations) {
+    const rejectedIds = devices
+      .flatMap(({ services }) => services.select(selectRejectedMutations))
+      .map(({ id }) => id);
+
     const settledIds = [
       ...server.appliedMutationIds,
       ...server.redundantMutationIds,
-      ...rejectedMutations.map(({ id }) => id),
+      ...rejectedIds,
     ];
-    expect(confirmedMutationsByDevice.flat().filter(({ id }) => !settledIds.includes(id))).toEqual(
-      [],
-    );
+
+    expect(confirmedMutations.filter(({ id }) => !settledIds.includes(id))).toEqual([]);
+  }
+});
+
+test('no edit is applied twice', () => {
+  for (const { server } of simulations) {
     expect(server.appliedMutationIds).toEqual([...new Set(server.appliedMutationIds)]);
-  }));
+  }
+});
 
-test('a confirmed new item never leaves its device’s records', () =>
-  assertForAnySteps(async (steps) => {
-    const missingMutations = [];
-
-    await runSimulation(
-      steps,
-      ({ devices: [{ services }], confirmedMutationsByDevice: [mutations] }) => {
-        if (services.select(selectIsLocalDataOpen)) {
-          const { items } = services.select(selectRecords);
-          missingMutations.push(
-            ...mutations.filter(
-              ({ type, payload }) => type === 'createItem' && !items[payload.itemId],
-            ),
-          );
-        }
-      },
-    );
-
-    expect(missingMutations).toEqual([]);
-  }));
+test('a confirmed new item never leaves its device’s records', () => {
+  expect(simulations.flatMap(({ missingCreations }) => missingCreations)).toEqual([]);
+});
