@@ -4,7 +4,7 @@ import iosPreset from 'jest-expo/ios/jest-preset.js';
 process.env.TZ = 'Europe/Rome';
 
 // These packages ship only ES modules, so Babel must convert them.
-const ES_MODULE_PACKAGES = ['@exodus', '@noble', 'jose', 'jschardet', 'intl-pluralrules'];
+const ES_MODULE_PACKAGES = ['@exodus', '@noble', 'jose', 'intl-pluralrules'];
 const PHONE_PACKAGES = [
   ...ES_MODULE_PACKAGES,
   ...['react-native', '@react-native', 'expo', '@expo', '@react-navigation', 'standard-navigation'],
