@@ -1,5 +1,4 @@
 // The spreadsheet reader. It includes the parsers, so the app loads it with `import()`.
-export { preloadEncodingModel } from './files/decodeText.js';
 export { readSheets } from './files/readSheets.js';
 export { inferFormats } from './mapping/inferFormats.js';
 export { suggestMapping, suggestSheet } from './mapping/suggestMapping.js';

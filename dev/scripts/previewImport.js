@@ -7,9 +7,7 @@ import { readFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 import { getLocalDate } from '../../core/dates/calendarDate.js';
 import { AppError } from '../../core/errors/appError.js';
-import { readSheets } from '../../core/import/files/readSheets.js';
-import { suggestMapping, suggestSheet } from '../../core/import/mapping/suggestMapping.js';
-import { readRows } from '../../core/import/rows/readRows.js';
+import { readRows, readSheets, suggestMapping, suggestSheet } from '../../core/import/index.js';
 
 const OPTIONS = { locale: { type: 'string', default: 'it' }, sheet: { type: 'string' } };
 
@@ -20,6 +18,9 @@ async function previewImport(filePath, { locale, sheet: sheetName }) {
     throw new Error(`--sheet must be one of: ${sheets.map(({ name }) => name).join(', ')}`);
   }
   const mapping = await suggestMapping(sheet, { locale });
+  if (mapping.columns.every(({ field }) => field === null)) {
+    throw new Error('no column has a recognizable header, item name or date');
+  }
   const rows = await readRows(sheet, mapping, { today: getLocalDate(Date.now()) });
   printDiagnostics(mapping, rows);
   return {

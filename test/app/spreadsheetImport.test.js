@@ -1,9 +1,11 @@
 import '../support/loadPhoneTextCodecs.js';
+import { readFileSync } from 'node:fs';
 import { act, screen } from '@testing-library/react-native';
 import { selectItems } from '../../src/store/portfolioSelectors.js';
 import { NOW_MS, buildItem } from '../support/builders.js';
 import { pickDate, pressButton, pressByRole } from '../support/interactions.js';
 import { renderApp } from '../support/renderApp.js';
+import { buildWorkbook, encodeLines } from '../support/spreadsheets.js';
 
 const HEADER = 'Type,Quantity,Date,Price';
 const VALID_ROW = 'Sovereign,2,14/03/2024,500';
@@ -11,14 +13,14 @@ const INVALID_ROW = 'Marengo,1,31/02/2019,290';
 
 const getItems = ({ store }) => selectItems(store.getState());
 
-async function chooseFile(lines, scenario) {
+async function chooseFile(linesOrBytes, scenario) {
   const services = await renderApp({
     plan: 'premium',
     route: { name: 'SpreadsheetImport' },
     pickedFile: {
       name: 'gold.csv',
       mimeType: 'text/csv',
-      bytes: new Uint8Array(Buffer.from(lines.join('\n'))),
+      bytes: Array.isArray(linesOrBytes) ? encodeLines(linesOrBytes) : linesOrBytes,
     },
     ...scenario,
   });
@@ -26,8 +28,8 @@ async function chooseFile(lines, scenario) {
   return services;
 }
 
-async function openPreview(lines, scenario) {
-  const services = await chooseFile(lines, scenario);
+async function openPreview(linesOrBytes, scenario) {
+  const services = await chooseFile(linesOrBytes, scenario);
   await pressButton('Check rows');
   await screen.findByText('Check your rows');
   return services;
@@ -58,6 +60,34 @@ describe('spreadsheet import', () => {
     await pressButton(/Get a template/);
 
     expect(sharing.sharedFiles).toMatchObject([{ fileName: 'zecchino-template.csv' }]);
+  });
+
+  test('a Windows-1252 file keeps its accents', async () => {
+    const services = await openPreview(
+      new Uint8Array(readFileSync('test/fixtures/import/windows-1252.csv')),
+    );
+
+    await confirmImport('Import 2 items');
+
+    expect(getItems(services)[0].seller).toBe('Numismatica di Forlì');
+  });
+
+  test('the chosen sheet of a workbook is imported', async () => {
+    const header = ['Moneta', 'Quantità', 'Data', 'Prezzo'];
+    const services = await chooseFile(
+      buildWorkbook({
+        Casa: [header, ['Sterlina', 2, '14/03/2024', 500]],
+        Banca: [header, ['Marengo', 3, '14/03/2024', 400]],
+      }),
+    );
+
+    await pressButton('Sheet: Casa');
+    await pressByRole('radio', 'Banca');
+    await screen.findByRole('button', { name: 'Sheet: Banca' });
+    await pressButton('Check rows');
+    await confirmImport('Import 1 item');
+
+    expect(getItems(services)).toMatchObject([{ typeId: 'marengo_it', quantity: 3 }]);
   });
 
   test('changing a date format changes the imported date', async () => {

@@ -1,6 +1,7 @@
-// Import this before the app. @exodus/bytes takes a global Buffer as proof that TextDecoder is
-// Node's, but under jest-expo it is Expo's. A phone has no Buffer, so the library loads without one.
+// Import this before the app. These libraries choose their decoders by whether a global Buffer
+// exists when they load. A phone has none, and has Expo's TextDecoder, as jest-expo does.
 const { Buffer } = globalThis;
 delete globalThis.Buffer;
 require('@exodus/bytes/encoding-lite.js');
+require('xlsx');
 globalThis.Buffer = Buffer;

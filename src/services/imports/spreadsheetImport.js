@@ -25,16 +25,11 @@ function loadImporter() {
   return import('../../../core/import/index.js');
 }
 
-async function preloadImporter() {
-  const { preloadEncodingModel } = await loadImporter();
-  preloadEncodingModel();
-}
-
 /** Resolves to `{ name, bytes }`, or null on cancellation. The parsers load behind the open picker. */
 export async function pickSpreadsheet(services) {
   const [file] = await Promise.all([
     pickFileBytes(services, { mimeTypes: MIME_TYPES, maxSizeBytes: MAX_FILE_SIZE_BYTES }),
-    preloadImporter(),
+    loadImporter(),
   ]);
   return file;
 }
