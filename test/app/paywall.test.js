@@ -54,6 +54,14 @@ describe('trial', () => {
     expect(getCurrentRoute().name).toBe('Main');
   });
 
+  test('starting the trial asks for the permission that its reminder needs', async () => {
+    const { pushNotifications } = await renderPaywall({ params: {} });
+
+    await pressButton(START_TRIAL_LABEL);
+
+    expect(pushNotifications.permission).toBe('granted');
+  });
+
   test('starting the trial offline shows the cause', async () => {
     await renderPaywall({ isOnline: false });
 

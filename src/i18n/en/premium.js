@@ -35,7 +35,7 @@ export const messages = {
         title: 'Premium on hold',
         summary: 'Your payment failed. Update it in {{store}} and Premium returns.',
       },
-      paused: { title: 'Premium paused', summary: 'Resume it in {{store}} whenever you like.' },
+      paused: { title: 'Premium paused', summary: 'Resume it any time in {{store}}.' },
       premiumEnded: { title: 'Free plan', summary: 'Premium ended on {{date}}' },
       refunded: { title: 'Free plan', summary: 'Premium was refunded on {{date}}' },
     },

@@ -39,7 +39,7 @@ export const messages = {
       noPrice: 'In attesa di un prezzo',
     },
     deletion: { title: 'Eliminare questo avviso?', done: 'Avviso eliminato' },
-    profitNotice: { title: 'Oggetti in guadagno', subtitle: 'Avviso gratuito, con ogni piano' },
+    profitNotice: { title: 'Oggetti in guadagno', subtitle: 'Avviso sempre gratuito' },
     quietHours: {
       title: 'Ore di silenzio',
       off: 'Rimanda le notifiche al mattino',

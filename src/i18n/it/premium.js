@@ -34,7 +34,7 @@ export const messages = {
       gracePeriod: {
         title: 'Premium',
         summary:
-          'Rinnovo non riuscito: aggiorna il metodo di pagamento su {{store}}. Ultimo giorno di Premium: {{date}}.',
+          'Rinnovo non riuscito: aggiorna il metodo di pagamento su {{store}}. Scadenza: {{date}}.',
       },
       onHold: {
         title: 'Premium sospeso',
@@ -76,7 +76,7 @@ export const messages = {
     },
     billingPeriods: { yearly: 'Annuale', monthly: 'Mensile' },
     stores: { apple: 'App Store', google: 'Google Play' },
-    trialOffer: 'Prova Premium gratis per {{dayCount}} giorni',
+    trialOffer: 'Premium gratis per {{dayCount}} giorni',
     trialProgress: 'Tempo di prova rimasto',
     cardHint: 'Apre il tuo abbonamento',
     seePlans: 'Vedi i piani',

@@ -5,6 +5,7 @@ import { Hero } from '../../components/Hero/Hero.js';
 import { useEntitlement } from '../../hooks/useEntitlement.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { usePlanStatus } from '../../hooks/usePlanStatus.js';
+import { usePushPermission } from '../../hooks/usePushPermission.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useToast } from '../../hooks/useToast.js';
 import { LoadingView } from './LoadingView.js';
@@ -20,6 +21,7 @@ export function PaywallScreen({ navigation, route }) {
   const { haptics } = useServices();
   const { formatInstant } = useFormatters();
   const { showToast } = useToast();
+  const { requestPermission } = usePushPermission();
   const status = usePlanStatus();
 
   function openDestination() {
@@ -35,6 +37,8 @@ export function PaywallScreen({ navigation, route }) {
     if (status.plan === 'trial') {
       showToast(t('paywall.trialStarted', { date: formatInstant(status.dateMs, 'dayLongMonth') }));
       openDestination();
+      // The trial's timeline promises a reminder, which is a push notification.
+      requestPermission();
     }
   });
 
