@@ -6,9 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Button } from '../components/Button/Button.js';
 import { Sheet } from '../components/Sheet/Sheet.js';
+import { useLock } from '../hooks/useLock.js';
 import { useAppTheme } from '../hooks/usePreferences.js';
+import { useServices } from '../hooks/useServices.js';
 
 function AndroidDateTimePicker({ mode, value, minimumDate, maximumDate, onConfirm, onClose }) {
+  const { isLocked } = useLock();
+  const { reportError } = useServices();
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
       mode,
@@ -23,9 +27,14 @@ function AndroidDateTimePicker({ mode, value, minimumDate, maximumDate, onConfir
       },
     }),
   );
+  // The dialog is a window above the lock. Dismissing it calls `onClose`.
   useEffect(() => {
+    if (isLocked) {
+      return undefined;
+    }
     openDialog();
-  }, []);
+    return () => DateTimePickerAndroid.dismiss(mode).catch(reportError);
+  }, [isLocked, mode, reportError]);
   return null;
 }
 
