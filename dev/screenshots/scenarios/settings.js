@@ -1,7 +1,7 @@
 const settings = { route: { name: 'Main', params: { tab: 'settings' } } };
 
 export const SCREENSHOTS = [
-  { name: 'list', scenario: settings, height: 1550 },
+  { name: 'list', scenario: settings, height: 1650 },
   {
     name: 'language',
     scenario: settings,

@@ -1,12 +1,11 @@
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
 import { useTheme } from '../../theme/theme.js';
-import { RADIUS, SPACING } from '../../theme/tokens.js';
 import { TONES } from '../../theme/tones.js';
 import { AppText } from '../AppText/AppText.js';
 import { TextButton } from '../Button/TextButton.js';
 import { Icon } from '../Icon/Icon.js';
 import { Column, Row } from '../Layout/Layout.js';
-
-const BANNER_STYLE = { paddingHorizontal: SPACING.md, borderRadius: RADIUS.button };
+import { styles } from './styles.js';
 
 export function Banner({
   icon = 'information-outline',
@@ -18,28 +17,33 @@ export function Banner({
 }) {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
+  const isCompact = useIsCompactLayout();
+  const action = Boolean(actionLabel) && (
+    <TextButton
+      label={actionLabel}
+      variant="caption"
+      color={foreground}
+      onPress={onAction}
+      style={isCompact ? styles.actionBelow : styles.actionBeside}
+    />
+  );
   return (
-    <Row style={[BANNER_STYLE, { backgroundColor: colors[background] }]}>
+    <Row style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Icon name={icon} size={20} color={foreground} />
-      <Column isFlexible accessible aria-live="polite" style={{ paddingVertical: SPACING.md }}>
-        {Boolean(title) && (
-          <AppText weight="semibold" color={foreground}>
-            {title}
+      <Column isFlexible>
+        <Column accessible aria-live="polite" style={styles.text}>
+          {Boolean(title) && (
+            <AppText weight="semibold" color={foreground}>
+              {title}
+            </AppText>
+          )}
+          <AppText variant="caption" color={foreground}>
+            {message}
           </AppText>
-        )}
-        <AppText variant="caption" color={foreground}>
-          {message}
-        </AppText>
+        </Column>
+        {isCompact && action}
       </Column>
-      {Boolean(actionLabel) && (
-        <TextButton
-          label={actionLabel}
-          variant="caption"
-          color={foreground}
-          onPress={onAction}
-          style={{ maxWidth: '35%' }}
-        />
-      )}
+      {!isCompact && action}
     </Row>
   );
 }

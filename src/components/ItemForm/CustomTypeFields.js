@@ -1,17 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { useDisclosure } from '../../hooks/useDisclosure.js';
 import { DecimalField } from '../Field/DecimalField.js';
 import { FieldPair } from '../Field/Field.js';
 import { TextField } from '../Field/TextField.js';
-import { OptionSheet } from '../Sheet/OptionSheet.js';
+import { WeightField } from '../Field/WeightField.js';
 import { useGoldContentText } from './TypeRow.js';
-
-const WEIGHT_UNIT_SYMBOLS = { grams: 'g', troyOunces: 'oz t' };
 
 export function CustomTypeFields({ form, fields }) {
   const { t } = useTranslation();
   const getGoldContentText = useGoldContentText();
-  const unitSheet = useDisclosure();
   const hasGoldContent = fields.fineGoldGrams > 0 && fields.purity <= 1;
   return (
     <>
@@ -22,11 +18,10 @@ export function CustomTypeFields({ form, fields }) {
         {...form.getInputProps('name')}
       />
       <FieldPair>
-        <DecimalField
+        <WeightField
           label={t('itemFields.grossWeight')}
-          unit={WEIGHT_UNIT_SYMBOLS[form.values.weightUnit]}
-          unitLabel={t('itemForm.weightUnit')}
-          onPressUnit={unitSheet.open}
+          unit={form.values.weightUnit}
+          onChangeUnit={(unit) => form.setFieldValue('weightUnit', unit)}
           hasNextField
           {...form.getInputProps('grossWeightGrams')}
         />
@@ -36,17 +31,6 @@ export function CustomTypeFields({ form, fields }) {
           {...form.getInputProps('purity')}
         />
       </FieldPair>
-      <OptionSheet
-        isOpen={unitSheet.isOpen}
-        title={t('itemForm.weightUnit')}
-        options={Object.keys(WEIGHT_UNIT_SYMBOLS).map((value) => ({
-          value,
-          label: t(`itemForm.weightUnits.${value}`),
-        }))}
-        value={form.values.weightUnit}
-        onSelect={(unit) => form.setFieldValue('weightUnit', unit)}
-        onClose={unitSheet.close}
-      />
     </>
   );
 }

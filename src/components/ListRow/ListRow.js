@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
 import { AppText } from '../AppText/AppText.js';
 import { Icon } from '../Icon/Icon.js';
 import { IconTile } from '../Icon/IconTile.js';
@@ -18,6 +19,7 @@ export function ListRow({
   onPress,
   ...touchableProps
 }) {
+  const isCompact = useIsCompactLayout();
   const content = (
     <>
       {leading ?? (icon && <IconTile name={icon} tone={tone} />)}
@@ -30,8 +32,9 @@ export function ListRow({
             {subtitle}
           </AppText>
         )}
+        {Boolean(value) && isCompact && <AppText color="textMuted">{value}</AppText>}
       </Column>
-      {Boolean(value) && (
+      {Boolean(value) && !isCompact && (
         <AppText color="textMuted" align="right" style={styles.value}>
           {value}
         </AppText>

@@ -10,6 +10,8 @@ export const styles = StyleSheet.create({
     gap: SPACING.md,
     marginHorizontal: SPACING.gutter,
     paddingHorizontal: SPACING.lg,
+    borderWidth: 1,
+    borderColor: DARK_COLORS.outline,
     borderRadius: RADIUS.button,
     backgroundColor: DARK_COLORS.surfaceTint,
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)',

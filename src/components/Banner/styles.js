@@ -1,0 +1,9 @@
+import { StyleSheet } from 'react-native';
+import { RADIUS, SPACING } from '../../theme/tokens.js';
+
+export const styles = StyleSheet.create({
+  banner: { paddingHorizontal: SPACING.md, borderRadius: RADIUS.button },
+  text: { paddingVertical: SPACING.md },
+  actionBeside: { maxWidth: '35%' },
+  actionBelow: { alignSelf: 'flex-start', marginTop: -SPACING.lg },
+});
