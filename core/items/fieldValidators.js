@@ -7,7 +7,7 @@ import {
 } from '../money/currencies.js';
 
 // firestore.rules enforces the same limits.
-export const MAX_QUANTITY = 1_000_000;
+const MAX_QUANTITY = 1_000_000;
 export const MAX_AMOUNT = 100_000_000_000;
 export const MAX_WEIGHT_GRAMS = 100_000;
 export const MAX_TEXT_LENGTH = 200;

@@ -207,6 +207,17 @@ describe('multi-select', () => {
     ]);
   });
 
+  test('the back button ends a selection that was kept while another tab was open', async () => {
+    const { backButton } = await renderList();
+    await selectItems(/Item B/, /Item C/);
+    await pressByRole('tab', 'Dashboard');
+    await pressByRole('tab', 'Items');
+
+    await act(async () => backButton.press());
+
+    expect(screen.getByRole('button', { name: /Item B/ })).toBeOnTheScreen();
+  });
+
   test('the back button ends the selection', async () => {
     const { backButton } = await renderList();
     await selectItems(/Item B/, /Item C/);

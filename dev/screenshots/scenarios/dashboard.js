@@ -84,5 +84,10 @@ export const SCREENSHOTS = [
     scenario: { ...portfolio, route: { name: 'PriceScenario' } },
     interact: ({ pressButton }) => pressButton('+20%'),
   },
+  {
+    name: 'what-if-invalid',
+    scenario: { ...largePortfolio, route: { name: 'PriceScenario' } },
+    interact: ({ fillField, t }) => fillField(t('priceScenario.price'), ''),
+  },
   { name: 'scrubbing', scenario: portfolio, interact: scrubTrend },
 ];

@@ -8,7 +8,7 @@ export function DashedLegend({ label }) {
       <AppText aria-hidden variant="caption" color="textMuted">
         - -
       </AppText>
-      <AppText variant="caption" color="textMuted">
+      <AppText variant="caption" color="textMuted" style={{ flexShrink: 1 }}>
         {label}
       </AppText>
     </Row>

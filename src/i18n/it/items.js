@@ -129,7 +129,7 @@ export const messages = {
     received: 'Valore ricevuto {{quantity}} × {{amount}}',
     received_withFees: 'Valore ricevuto {{quantity}} × {{amount}}, spese incluse',
     unknownCost: 'Costo non noto',
-    addValue: 'Inserisci il valore',
+    addValue: 'Inserisci',
     gain: 'Guadagno',
     loss: 'Perdita',
     priceSince: 'Da {{date}}',

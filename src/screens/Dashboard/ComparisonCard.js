@@ -65,16 +65,6 @@ function ComparisonPlot({ points, range }) {
 
   return (
     <>
-      <LineChart
-        points={drawnPoints}
-        series={[...legend, { key: 'base', color: colors.outline, isDashed: true }]}
-        height={140}
-        summary={t('dashboard.comparisonSummary', {
-          range: t(`common.rangeNames.${range}`),
-          changes: legend.map(({ label, changeText }) => `${label} ${changeText}`).join(', '),
-        })}
-      />
-      <TimeAxis points={points} />
       <Row canWrap justify="space-between">
         {legend.map(({ key, color, label, changeText }) => (
           <Column key={key} accessible>
@@ -88,6 +78,16 @@ function ComparisonPlot({ points, range }) {
           </Column>
         ))}
       </Row>
+      <LineChart
+        points={drawnPoints}
+        series={[...legend, { key: 'base', color: colors.outline, isDashed: true }]}
+        height={140}
+        summary={t('dashboard.comparisonSummary', {
+          range: t(`common.rangeNames.${range}`),
+          changes: legend.map(({ label, changeText }) => `${label} ${changeText}`).join(', '),
+        })}
+      />
+      <TimeAxis points={points} />
     </>
   );
 }

@@ -69,12 +69,13 @@ function SoldItemSummary({ item }) {
 function ItemSummary({ item, quantity, gain, children }) {
   const { t } = useTranslation();
   const { formatDate, formatGrams, formatQuantity } = useFormatters();
+  const isCompact = useIsCompactLayout();
   const kind = getTypeKind(item.typeId);
   const weightText = formatGrams(item.fineGoldGrams, kind === 'bar' ? 4 : 2);
   return (
     <Column isFlexible>
-      <Row align="flex-start">
-        <AppText variant="row" numberOfLines={2} style={styles.flexible}>
+      <Row canWrap={isCompact} align="flex-start" justify="flex-end" style={styles.nameRow}>
+        <AppText variant="row" numberOfLines={2} style={styles.name}>
           {item.name}
         </AppText>
         {children}

@@ -14,6 +14,8 @@ export const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.md,
   },
+  nameRow: { rowGap: 0 },
+  name: { flexGrow: 1, flexShrink: 1 },
   selectionActions: {
     paddingHorizontal: SPACING.gutter,
     paddingTop: SPACING.md,

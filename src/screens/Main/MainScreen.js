@@ -19,10 +19,13 @@ export function MainScreen({ navigation, route }) {
   const isFocused = useIsFocused();
   const { tab: activeTab = 'dashboard', itemList } = route.params ?? {};
   const selectTab = (tab) => navigation.setParams({ tab });
-  useBackHandler(isFocused && activeTab !== 'dashboard', () => selectTab('dashboard'));
 
   return (
     <View style={styles.container}>
+      <TabBackHandler
+        isEnabled={isFocused && activeTab !== 'dashboard'}
+        onBack={() => selectTab('dashboard')}
+      />
       <ScreenStatusBar isOnHero={activeTab === 'dashboard'} />
       <View style={styles.container}>
         <TabPanel isActive={activeTab === 'dashboard'}>
@@ -46,6 +49,12 @@ export function MainScreen({ navigation, route }) {
       <AddSheet isOpen={addSheet.isOpen} onClose={addSheet.close} />
     </View>
   );
+}
+
+/** The latest back handler runs first. This renders before the tabs, so theirs take priority. */
+function TabBackHandler({ isEnabled, onBack }) {
+  useBackHandler(isEnabled, onBack);
+  return null;
 }
 
 /** Mounts a tab on first use and keeps it laid out, which preserves its scroll position. */

@@ -9,7 +9,9 @@ import { useFormatters } from '../../hooks/useFormatters.js';
 import { useTheme } from '../../theme/theme.js';
 import { TOUCH_TARGET_SIZE } from '../../theme/tokens.js';
 
-const MAX_SLIDER_CHANGE_PCT = 50;
+// The slider treats a value of 0 as unset, so it holds a percentage of the live price.
+const MIN_PRICE_PCT = 50;
+const MAX_PRICE_PCT = 150;
 const PRESET_CHANGES_PCT = [-20, -10, 10, 20];
 
 export function PriceControls({ eurPerGram, livePrice, breakEvenPrice, onChange }) {
@@ -29,17 +31,19 @@ export function PriceControls({ eurPerGram, livePrice, breakEvenPrice, onChange 
 
   return (
     <Card gap="xs">
-      <Row justify="space-between">
-        <AppText color="textMuted">{t('priceScenario.change')}</AppText>
+      <Row>
+        <AppText color="textMuted" style={{ flex: 1 }}>
+          {t('priceScenario.change')}
+        </AppText>
         <GainText variant="heading" gainPct={changePct} />
       </Row>
       <Slider
         aria-label={t('priceScenario.change')}
-        minimumValue={-MAX_SLIDER_CHANGE_PCT}
-        maximumValue={MAX_SLIDER_CHANGE_PCT}
+        minimumValue={MIN_PRICE_PCT}
+        maximumValue={MAX_PRICE_PCT}
         step={1}
-        value={Math.round(changePct)}
-        onValueChange={(percent) => onChange(applyChange(percent))}
+        value={Math.round(100 + changePct)}
+        onValueChange={(pricePct) => onChange(applyChange(pricePct - 100))}
         minimumTrackTintColor={colors.series.gold}
         maximumTrackTintColor={colors.outline}
         thumbTintColor={colors.primary}

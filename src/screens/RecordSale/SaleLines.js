@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getTypeGroup } from '../../../core/itemTypes/itemTypes.js';
 import { calculateUnitCostEur, hasKnownCost } from '../../../core/valuation/itemValue.js';
@@ -14,15 +15,8 @@ import { INPUT_HEIGHT, SPACING } from '../../theme/tokens.js';
 /** Each item with the quantity to sell and, for several items, its share of the total. */
 export function SaleLines({ form, items, sales }) {
   const { t } = useTranslation();
-  const { formatAmount, formatDate, formatMoney } = useFormatters();
+  const { formatAmount, formatDate } = useFormatters();
   const isBulk = items.length > 1;
-
-  function describeLot(item) {
-    const costText = hasKnownCost(item)
-      ? t('sale.unitCost', { amount: formatMoney(calculateUnitCostEur(item) * 100) })
-      : t('itemDetail.unknownCost');
-    return `${formatDate(item.purchaseDate)} · ${costText}`;
-  }
 
   function getQuantityLabel({ name, purchaseDate }) {
     return isBulk
@@ -34,11 +28,7 @@ export function SaleLines({ form, items, sales }) {
     <ListCard>
       {items.map((item, index) => (
         <Column key={item.id} style={{ paddingBottom: SPACING.md }}>
-          <ListRow
-            leading={<ItemArt group={getTypeGroup(item.typeId)} />}
-            title={item.name}
-            subtitle={describeLot(item)}
-          />
+          <LotRow item={item} />
           <FieldPair>
             <Column justify="center" style={{ minHeight: INPUT_HEIGHT }}>
               <AppText weight="medium">
@@ -61,3 +51,19 @@ export function SaleLines({ form, items, sales }) {
     </ListCard>
   );
 }
+
+/** The date and cost distinguish lots that share a name. */
+const LotRow = memo(function LotRow({ item }) {
+  const { t } = useTranslation();
+  const { formatDate, formatMoney } = useFormatters();
+  const costText = hasKnownCost(item)
+    ? t('sale.unitCost', { amount: formatMoney(calculateUnitCostEur(item) * 100) })
+    : t('itemDetail.unknownCost');
+  return (
+    <ListRow
+      leading={<ItemArt group={getTypeGroup(item.typeId)} />}
+      title={item.name}
+      subtitle={`${formatDate(item.purchaseDate)} · ${costText}`}
+    />
+  );
+});
