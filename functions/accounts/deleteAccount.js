@@ -2,6 +2,7 @@ import { error as logError } from 'firebase-functions/logger';
 import { getAccountPath } from '../../core/account/documentPaths.js';
 import { MINUTE_MS } from '../../core/dates/calendarDate.js';
 import { releasePurchases } from '../billing/releasePurchases.js';
+import { forEachInSequence } from '../jobs/failureIsolation.js';
 import { requirePasswordConfirmation } from '../sessions/passwordConfirmation.js';
 
 const DELETION_COLLECTION = 'accountDeletions';
@@ -47,16 +48,8 @@ export async function finishAccountDeletions(context) {
     .where('deletionRequestedAt', '<=', context.clock.now() - LATE_WRITE_WINDOW_MS)
     .get();
 
-  const errors = [];
-  for (const deletion of deletions) {
-    try {
-      await purgeAccount(context, deletion.id);
-      await deletion.ref.delete();
-    } catch (error) {
-      errors.push(error);
-    }
-  }
-  if (errors.length > 0) {
-    throw new AggregateError(errors, `${errors.length} of ${deletions.length} purges failed`);
-  }
+  await forEachInSequence(deletions, async (deletion) => {
+    await purgeAccount(context, deletion.id);
+    await deletion.ref.delete();
+  });
 }

@@ -248,8 +248,11 @@ describe('Delete account', () => {
     expect(listCalledFunctions(backend)).not.toContain('deleteAccount');
   });
 
-  test('says that a subscription is cancelled in the store', async () => {
-    await renderApp({ route, plan: 'premium' });
+  test.each([
+    ['an active', { plan: 'premium' }],
+    ['a paused', { plan: 'expired', account: { subscription: { state: 'paused' } } }],
+  ])('says that %s subscription is cancelled in the store', async (description, scenario) => {
+    await renderApp({ route, ...scenario });
 
     expect(screen.getByText(/^Your subscription keeps renewing until you cancel it/)).toBeVisible();
   });

@@ -158,6 +158,13 @@ describe('Backup', () => {
     expect([...platform.fileSystem.entries.keys()].join()).not.toContain(fileName);
   });
 
+  test('hides the weight of the gold while amounts are hidden', async () => {
+    await renderApp({ ...portfolio, route, preferences: { areAmountsHidden: true } });
+
+    expect(screen.getByText('Fine gold held')).toBeVisible();
+    expect(screen.queryByText(/^223\.52/)).toBeNull();
+  });
+
   test('offers the documents as a ZIP', async () => {
     await renderApp({ route });
 
@@ -193,7 +200,7 @@ describe('Backup', () => {
     const items = Array.from({ length: 21 }, () => buildItem());
     const services = await pickBackup(buildBackupText({ items }));
 
-    await pressButton('Restore');
+    await pressButton('Restore with Premium');
 
     expect(getCurrentRoute().name).toBe('Paywall');
     expect(services.backend.records.getRecords().items).toEqual({});

@@ -1,3 +1,5 @@
+import { MAX_PIN_ATTEMPTS } from '../../../core/lock/lockPolicy.js';
+import { lockChanged } from '../../../src/store/lockSlice.js';
 import { USER } from '../../../test/support/builders.js';
 import { TEST_PIN, WRONG_PIN } from '../../../test/support/sessionSetup.js';
 
@@ -126,6 +128,15 @@ export const SCREENSHOTS = [
     interact: ({ pressButton, t }) => pressButton(t('lock.forgotten.title')),
   },
   {
+    name: 'lock-signing-out',
+    scenario: { isLocked: true },
+    interact: ({ page }) =>
+      page.evaluate(
+        (action) => window.services.store.dispatch(action),
+        lockChanged({ failedAttemptCount: MAX_PIN_ATTEMPTS }),
+      ),
+  },
+  {
     name: 'lock-signed-out',
     scenario: { isLocked: true, lock: { failedAttemptCount: 4 } },
     interact: (driver) => enterPin(driver, WRONG_PIN),
@@ -159,6 +170,16 @@ export const SCREENSHOTS = [
     name: 'delete-subscribed',
     scenario: { route: { name: 'DeleteAccount' }, plan: 'premium' },
     interact: ({ pressButton, t }) => pressButton(t('accountDeletion.submit')),
+  },
+  {
+    name: 'deleted',
+    scenario: { route: { name: 'DeleteAccount' }, functions: { deleteAccount: {} } },
+    async interact({ fillField, pressButton, waitForText, t }) {
+      await fillField(t('accountDeletion.keywordLabel', { keyword: 'DELETE' }), 'DELETE');
+      await fillField(t('auth.password'), USER.password);
+      await pressButton(t('accountDeletion.submit'));
+      await waitForText(t('accountDeletion.deleted.title'));
+    },
   },
   ...Object.entries({ Privacy: 1900, Terms: 1400, About: 1100 }).map(([routeName, height]) => ({
     name: routeName.toLowerCase(),

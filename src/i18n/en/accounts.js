@@ -46,16 +46,12 @@ export const messages = {
       },
       pinAttemptsExceeded: {
         heading: 'Too many wrong PINs',
-        message: 'Sign in to choose a new PIN. Nothing has been lost.',
+        message: 'Sign in to choose a new PIN. Nothing is lost.',
       },
       pinForgotten: { heading: 'Sign in again', message: 'Then you can choose a new PIN.' },
       signedOutEverywhere: {
         heading: 'Signed out everywhere',
         message: 'Every device now needs your password.',
-      },
-      accountDeleted: {
-        heading: 'Account deleted',
-        message: 'Your account and its data have been deleted.',
       },
     },
   },
@@ -63,12 +59,12 @@ export const messages = {
     title: 'Two-step verification',
     heading: 'Enter your code',
     messages: {
-      signIn: 'To finish signing in, enter the 6-digit code we send to {{email}}.',
+      signIn: 'To finish signing in, enter the 6-digit code we’re sending to {{email}}.',
       enable:
-        'To turn it on, enter the 6-digit code we send to {{email}}. Your other devices will be signed out.',
-      disable: 'To turn it off, enter the 6-digit code we send to {{email}}.',
+        'To turn it on, enter the 6-digit code we’re sending to {{email}}. Your other devices will be signed out.',
+      disable: 'To turn it off, enter the 6-digit code we’re sending to {{email}}.',
       passwordChanged:
-        'Your password has changed. To stay signed in, enter the 6-digit code we send to {{email}}.',
+        'Your password has changed. To stay signed in, enter the 6-digit code we’re sending to {{email}}.',
     },
     codeLabel: '6-digit code',
     validity: 'A code works for {{minutes}} minutes.',
@@ -189,6 +185,10 @@ export const messages = {
     documents: 'Export documents as ZIP',
     keywordLabel: 'Type {{keyword}} to confirm',
     submit: 'Delete my account',
+    deleted: {
+      title: 'Account deleted',
+      message: 'Your account and its data have been deleted. Thank you for using Zecchino.',
+    },
   },
   errorBoundary: {
     title: 'Something went wrong',
@@ -244,7 +244,7 @@ export const messages = {
         text: 'Prices can be late or wrong, and a dealer may offer more or less than the sale value shown. Check what a scan, an import or the assistant gives you. Listing a dealer is not a recommendation.',
       },
       tax: {
-        title: 'So is the tax summary',
+        title: 'The tax summary is a guide',
         text: 'It is worked out from what you enter, with the assumptions shown beside it. It is not a tax return. Ask a qualified adviser before you file.',
       },
       account: {

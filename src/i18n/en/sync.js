@@ -40,7 +40,7 @@ export const messages = {
       },
       devices: {
         title: 'The same on all your phones',
-        message: 'If two phones edit the same item, the later edit wins.',
+        message: 'If two phones change the same detail, the later change wins.',
       },
       encryption: {
         title: 'Encrypted on this phone',
@@ -88,7 +88,7 @@ export const messages = {
       purchaseDate: 'Date',
       date: 'Date',
       unitPrice: 'Price each',
-      proceeds: 'Proceeds',
+      proceeds: 'Total received',
       totalFees: 'Fees',
       currency: 'Currency',
       currencyUnitsPerEur: 'Rate per euro',
@@ -130,7 +130,7 @@ export const messages = {
     save: 'Save a backup',
     notEncrypted: 'The file has no password: keep it somewhere safe.',
     contents:
-      'A backup is one JSON file with your items, sales, alerts and settings. It is free on every plan, and restores into a new account too.',
+      'A backup is one JSON file with your items, sales, alerts and settings. It is free on every plan, and restores into a new account too. Restoring past {{limit}} items needs Premium or its free trial.',
     documents: {
       title: 'Save documents as ZIP',
       subtitle_zero: 'Photos and invoices are not in the backup',
@@ -153,14 +153,18 @@ export const messages = {
         'One photo or document is not in this account. You can attach it again afterwards.',
       missingAttachments_other:
         '{{count}} photos or documents are not in this account. You can attach them again afterwards.',
-      overLimit:
-        'This would take you past the {{limit}} items of the free plan, so it needs Premium.',
+      overLimit: {
+        title: 'The free plan holds {{limit}} items',
+        trial: 'Start the free trial to restore them all. They stay in your account when it ends.',
+        premium: 'Premium restores them all. They stay in your account even if it ends.',
+      },
       settings: {
         title: 'Restore settings too',
         subtitle: 'Replaces your spreads, currency and notification settings',
       },
       footnote: 'Items already in your account stay as they are.',
       confirm: 'Restore',
+      upgrade: 'Restore with Premium',
       restored: 'Backup restored',
       nothing: {
         title: 'Nothing to restore',

@@ -29,8 +29,8 @@ export const messages = {
       agreement: 'Creando un account accetti i Termini.',
     },
     reset: {
-      heading: 'Nuova password',
-      message: 'Ti inviamo per e-mail un link per sceglierla.',
+      heading: 'Reimposta la password',
+      message: 'Riceverai un’e-mail con il link per sceglierne una nuova.',
       submit: 'Invia il link',
       sentHeading: 'Controlla la posta',
       sentMessage:
@@ -53,22 +53,18 @@ export const messages = {
         heading: 'Sessioni chiuse',
         message: 'Ora ogni dispositivo richiede la tua password.',
       },
-      accountDeleted: {
-        heading: 'Account eliminato',
-        message: 'Il tuo account e i suoi dati sono stati eliminati.',
-      },
     },
   },
   verification: {
     title: 'Verifica in due passaggi',
     heading: 'Inserisci il codice',
     messages: {
-      signIn: 'Per completare l’accesso, inserisci il codice di 6 cifre che inviamo a {{email}}.',
+      signIn: 'Per completare l’accesso, inserisci il codice di 6 cifre in arrivo a {{email}}.',
       enable:
-        'Per attivarla, inserisci il codice di 6 cifre che inviamo a {{email}}. Gli altri dispositivi verranno disconnessi.',
-      disable: 'Per disattivarla, inserisci il codice di 6 cifre che inviamo a {{email}}.',
+        'Per attivarla, inserisci il codice di 6 cifre in arrivo a {{email}}. Gli altri dispositivi verranno disconnessi.',
+      disable: 'Per disattivarla, inserisci il codice di 6 cifre in arrivo a {{email}}.',
       passwordChanged:
-        'La password è cambiata. Per continuare, inserisci il codice di 6 cifre che inviamo a {{email}}.',
+        'La password è cambiata. Per continuare, inserisci il codice di 6 cifre in arrivo a {{email}}.',
     },
     codeLabel: 'Codice di 6 cifre',
     validity: 'Il codice vale {{minutes}} minuti.',
@@ -83,7 +79,7 @@ export const messages = {
     chooseMessage: 'Da 4 a 6 cifre, per aprire Zecchino su questo telefono.',
     confirmTitle: 'Ripeti il PIN',
     confirmMessage: 'Inserisci di nuovo le stesse cifre.',
-    mismatch: 'I due PIN erano diversi. Riprova.',
+    mismatch: 'I PIN non coincidono. Riprova.',
     startAgain: 'Ricomincia',
     useAnotherAccount: 'Usa un altro account',
     backspace: 'Cancella l’ultima cifra',
@@ -95,8 +91,8 @@ export const messages = {
     biometricPrompt: 'Sblocca Zecchino',
     biometrics: { fingerprint: 'Sblocca con l’impronta', face: 'Sblocca con il volto' },
     offer: {
-      title: 'Apri Zecchino più in fretta',
-      message: 'Lascia che il telefono ti riconosca, senza digitare. Il PIN funzionerà sempre.',
+      title: 'Entra in un attimo',
+      message: 'Apri Zecchino senza digitare nulla. Potrai sempre usare anche il PIN.',
       cancel: 'Non ora',
     },
     forgotten: {
@@ -136,7 +132,7 @@ export const messages = {
       unavailableSubtitle: 'Prima configurali nelle impostazioni del telefono',
     },
     twoFactor: {
-      subtitle: 'Un codice per e-mail a ogni accesso',
+      subtitle: 'Un codice a ogni accesso',
       enabled: 'Verifica in due passaggi attivata',
       disabled: 'Verifica in due passaggi disattivata',
     },
@@ -170,17 +166,17 @@ export const messages = {
     everywhere: {
       title: 'Uscire da tutti i dispositivi?',
       message:
-        'Ogni telefono, anche questo, chiederà di nuovo la password. Quelli offline verranno disconnessi appena tornano in rete.',
-      confirm: 'Esci ovunque',
+        'Ogni telefono, compreso questo, chiederà di nuovo la password. Quelli offline verranno disconnessi appena tornano in rete.',
+      confirm: 'Esci da tutti',
     },
   },
   accountDeletion: {
     title: 'Elimina account',
-    warningTitle: 'Non si può annullare',
+    warningTitle: 'Azione irreversibile',
     warningMessage:
       'Oggetti, vendite, avvisi, foto e documenti vengono eliminati e ogni dispositivo viene disconnesso.',
     subscription: {
-      general: 'L’abbonamento non viene disdetto. Se ne hai uno, disdicilo su {{storeName}}.',
+      general: 'Se hai un abbonamento, resta attivo finché non lo disdici su {{storeName}}.',
       renewing: 'L’abbonamento continua a rinnovarsi finché non lo disdici su {{storeName}}.',
       manage: 'Gestisci',
     },
@@ -189,6 +185,10 @@ export const messages = {
     documents: 'Esporta i documenti in ZIP',
     keywordLabel: 'Scrivi {{keyword}} per confermare',
     submit: 'Elimina il mio account',
+    deleted: {
+      title: 'Account eliminato',
+      message: 'Abbiamo eliminato il tuo account e i tuoi dati. Grazie per aver usato Zecchino.',
+    },
   },
   errorBoundary: {
     title: 'Qualcosa è andato storto',
@@ -245,7 +245,7 @@ export const messages = {
         text: 'I prezzi possono essere in ritardo o errati, e un rivenditore può offrire più o meno del valore di vendita indicato. Controlla i risultati di scansioni, importazioni e assistente. La presenza di un rivenditore nell’elenco non è una raccomandazione.',
       },
       tax: {
-        title: 'Anche il riepilogo fiscale',
+        title: 'Il riepilogo fiscale è indicativo',
         text: 'È calcolato sui dati che inserisci, con le ipotesi indicate accanto. Non è una dichiarazione dei redditi. Prima di presentarla, rivolgiti a un professionista.',
       },
       account: {
@@ -291,10 +291,10 @@ export const messages = {
 };
 
 export const errors = {
-  invalidCredentials: 'Account non trovato, oppure la password è errata.',
+  invalidCredentials: 'Account non trovato o password errata.',
   wrongPassword: 'La password non è corretta.',
   invalidEmail: 'Inserisci un indirizzo e-mail, come nome@esempio.it.',
-  emailInUse: 'Questa e-mail ha già un account. Torna indietro e accedi.',
+  emailInUse: 'Esiste già un account con questa e-mail. Torna indietro e accedi.',
   weakPassword: 'Usa almeno 8 caratteri.',
   passwordUnchanged: 'Scegli una password diversa da quella attuale.',
   keywordMismatch: 'Scrivi DELETE in maiuscolo.',

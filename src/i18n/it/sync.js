@@ -17,7 +17,8 @@ export const messages = {
     statusMessages: {
       synced: 'Oggetti, vendite e opzioni sono salvati nel tuo account.',
       syncing: 'Nel frattempo puoi continuare a usare l’app.',
-      offline: 'Le modifiche sono al sicuro su questo telefono e partiranno appena torni online.',
+      offline:
+        'Le modifiche sono al sicuro su questo telefono e verranno inviate appena torni online.',
       failed: '{{cause}} Le modifiche sono al sicuro su questo telefono.',
       rejected_one: 'Una modifica non è stata applicata. Tutto il resto è salvato nel tuo account.',
       rejected_other:
@@ -25,7 +26,7 @@ export const messages = {
     },
     sections: { rejected: 'Richiede attenzione', pending: 'In attesa di invio' },
     notice: {
-      firstSyncTitle: 'Oro non ancora caricato',
+      firstSyncTitle: 'Portafoglio non caricato',
       offline: 'È al sicuro nel tuo account. Collegati una volta per vederlo su questo telefono.',
       failed: 'È al sicuro nel tuo account, che però al momento non è raggiungibile.',
       rejected_one: 'Una modifica richiede la tua attenzione.',
@@ -36,11 +37,12 @@ export const messages = {
       title: 'Come funziona',
       offline: {
         title: 'Anche senza rete',
-        message: 'Aggiungi, modifica e vendi come sempre. Tutto parte in ordine appena sei online.',
+        message:
+          'Aggiungi, modifica e vendi come sempre. Tutto si sincronizza appena torni online.',
       },
       devices: {
         title: 'Uguale su ogni telefono',
-        message: 'Se due telefoni modificano lo stesso oggetto, vale la modifica più recente.',
+        message: 'Se cambi lo stesso dato su due telefoni, vale la modifica più recente.',
       },
       encryption: {
         title: 'Cifrato sul telefono',
@@ -70,7 +72,7 @@ export const messages = {
     },
     causes: {
       exceedsRemaining: 'Non restano abbastanza pezzi: l’oggetto è cambiato su un altro telefono.',
-      belowQuantitySold: 'Nel frattempo sono stati venduti più pezzi di questi.',
+      belowQuantitySold: 'Nel frattempo i pezzi venduti hanno superato questa quantità.',
       itemHasSales: 'L’oggetto è stato mantenuto perché ora ha una vendita.',
       itemNotFound:
         'L’oggetto non è nel tuo account: è stato eliminato o non è mai stato aggiunto.',
@@ -90,7 +92,7 @@ export const messages = {
       purchaseDate: 'Data',
       date: 'Data',
       unitPrice: 'Prezzo unitario',
-      proceeds: 'Ricavato',
+      proceeds: 'Totale incassato',
       totalFees: 'Spese',
       currency: 'Valuta',
       currencyUnitsPerEur: 'Cambio per euro',
@@ -117,7 +119,7 @@ export const messages = {
       empty: 'Vuoto',
       attached: 'In allegato',
       on: 'Attivo',
-      off: 'Spento',
+      off: 'Disattivato',
       en: 'Inglese',
       it: 'Italiano',
     },
@@ -132,7 +134,7 @@ export const messages = {
     save: 'Salva un backup',
     notEncrypted: 'Il file non ha password: tienilo al sicuro.',
     contents:
-      'Il backup è un file JSON con oggetti, vendite, avvisi e opzioni. È gratuito con ogni piano e si ripristina anche in un nuovo account.',
+      'Il backup è un file JSON con oggetti, vendite, avvisi e opzioni. È gratuito con ogni piano e si ripristina anche in un nuovo account. Per ripristinare più di {{limit}} oggetti serve Premium, anche in prova.',
     documents: {
       title: 'Documenti in ZIP',
       subtitle_zero: 'Foto e fatture non sono nel backup',
@@ -141,8 +143,8 @@ export const messages = {
     },
     restore: {
       title: 'Ripristina un backup',
-      subtitle: 'Prima vedi un’anteprima',
-      rejectedTitle: 'Nulla è stato ripristinato',
+      subtitle: 'Vedrai un’anteprima',
+      rejectedTitle: 'Ripristino non riuscito',
     },
     preview: {
       title: 'Ripristino',
@@ -155,13 +157,18 @@ export const messages = {
         'Una foto o un documento non è in questo account. Potrai allegarlo di nuovo in seguito.',
       missingAttachments_other:
         '{{count}} foto o documenti non sono in questo account. Potrai allegarli di nuovo in seguito.',
-      overLimit: 'Supereresti i {{limit}} oggetti del piano gratuito, quindi serve Premium.',
+      overLimit: {
+        title: 'Il piano gratuito arriva a {{limit}} oggetti',
+        trial: 'Con la prova gratuita li ripristini tutti, e restano nel tuo account anche dopo.',
+        premium: 'Con Premium li ripristini tutti, e restano nel tuo account anche se disdici.',
+      },
       settings: {
         title: 'Ripristina anche le opzioni',
         subtitle: 'Sostituisce spread, valuta e opzioni delle notifiche',
       },
       footnote: 'Gli oggetti già presenti restano come sono.',
       confirm: 'Ripristina',
+      upgrade: 'Ripristina con Premium',
       restored: 'Backup ripristinato',
       nothing: {
         title: 'Niente da ripristinare',
@@ -177,7 +184,7 @@ export const errors = {
   backupForeign:
     'Questo file non è un backup di Zecchino. Di solito il nome inizia con “zecchino-backup”.',
   backupTooNew:
-    'Il backup viene da una versione più recente di Zecchino. Aggiorna l’app e riprova.',
+    'Il backup è stato creato con una versione più recente di Zecchino. Aggiorna l’app e riprova.',
   backupDamaged: 'Il backup è danneggiato o incompleto. Prova con un’altra copia.',
   backupItemDamaged:
     'Il backup è danneggiato: l’oggetto {{itemNumber}}, o una sua vendita, non è valido. Prova con un’altra copia.',

@@ -1,3 +1,4 @@
+import { AccountDeletedScreen } from '../../screens/AccountDeleted/AccountDeletedScreen.js';
 import { ChangePasswordScreen } from '../../screens/ChangePassword/ChangePasswordScreen.js';
 import { ChangePinScreen } from '../../screens/ChangePin/ChangePinScreen.js';
 import { DeleteAccountScreen } from '../../screens/DeleteAccount/DeleteAccountScreen.js';
@@ -39,6 +40,9 @@ export const ACCOUNT_ROUTES = {
 export function getSignInRoutes(status, endReason) {
   if (status === 'codeRequired') {
     return { SignInCode: { component: SignInCodeScreen } };
+  }
+  if (endReason === 'accountDeleted') {
+    return { AccountDeleted: { component: AccountDeletedScreen }, ...SIGNED_OUT_ROUTES };
   }
   return endReason ? { SignIn: SIGNED_OUT_ROUTES.SignIn, ...SIGNED_OUT_ROUTES } : SIGNED_OUT_ROUTES;
 }

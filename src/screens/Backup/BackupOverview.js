@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
+import { FREE_ITEM_LIMIT } from '../../../core/plan/plan.js';
 import { Banner } from '../../components/Banner/Banner.js';
 import { ListCard } from '../../components/Card/ListCard.js';
 import { ListRow } from '../../components/ListRow/ListRow.js';
@@ -70,7 +71,7 @@ export function BackupOverview({ onBackupPicked }) {
           params={{ isAllSelected: true }}
         />
       </ListCard>
-      <Banner tone="neutral" message={t('backup.contents')} />
+      <Banner tone="neutral" message={t('backup.contents', { limit: FREE_ITEM_LIMIT })} />
     </Screen>
   );
 }

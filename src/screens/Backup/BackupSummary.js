@@ -9,7 +9,7 @@ import { useFormatters } from '../../hooks/useFormatters.js';
 /** What a backup holds, or what a restore adds. */
 export function BackupSummary({ icon, label, itemCount, saleCount, fineGoldGrams }) {
   const { t } = useTranslation();
-  const { formatNumber, formatGrams } = useFormatters();
+  const { formatNumber, formatHeldGrams } = useFormatters();
   return (
     <HeroCard>
       <Column gap="md">
@@ -24,7 +24,7 @@ export function BackupSummary({ icon, label, itemCount, saleCount, fineGoldGrams
         </Row>
         <Divider />
         <StatRow>
-          <Stat label={t('backup.fineGold')} value={formatGrams(fineGoldGrams)} />
+          <Stat label={t('backup.fineGold')} value={formatHeldGrams(fineGoldGrams)} />
           <Stat label={t('backup.sales')} value={formatNumber(saleCount)} />
         </StatRow>
       </Column>

@@ -6,12 +6,12 @@ import { Banner } from '../../components/Banner/Banner.js';
 import { Button } from '../../components/Button/Button.js';
 import { ListCard } from '../../components/Card/ListCard.js';
 import { EmptyState } from '../../components/EmptyState/EmptyState.js';
-import { ListRow } from '../../components/ListRow/ListRow.js';
 import { Screen } from '../../components/Screen/Screen.js';
-import { Toggle } from '../../components/Toggle/Toggle.js';
+import { ToggleRow } from '../../components/Toggle/ToggleRow.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useBackHandler } from '../../hooks/useBackHandler.js';
 import { useRestore } from '../../hooks/useBackup.js';
+import { usePlanStatus } from '../../hooks/usePlanStatus.js';
 import { useItems } from '../../hooks/usePortfolio.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useToast } from '../../hooks/useToast.js';
@@ -56,7 +56,8 @@ export function RestorePreview({ backup, onClose }) {
       footer={
         <BackupFooter
           note={t('backup.preview.footnote')}
-          label={t('backup.preview.confirm')}
+          label={t(exceedsFreeLimit ? 'backup.preview.upgrade' : 'backup.preview.confirm')}
+          variant={exceedsFreeLimit ? 'gold' : 'primary'}
           isDisabled={!hasRecordsToAdd && !includesSettings}
           isLoading={restoreAction.isRunning}
           onPress={restoreAction.run}
@@ -70,31 +71,31 @@ export function RestorePreview({ backup, onClose }) {
         saleCount={restorePlan.saleCount}
         fineGoldGrams={restorePlan.fineGoldGrams}
       />
-      {exceedsFreeLimit && (
-        <Banner
-          icon="crown-outline"
-          message={t('backup.preview.overLimit', { limit: FREE_ITEM_LIMIT })}
-        />
-      )}
+      {exceedsFreeLimit && <FreeLimitNotice />}
       {hasDifferentSettings && (
-        <SettingsOption isOn={includesSettings} onChange={setIncludesSettings} />
+        <ListCard>
+          <ToggleRow
+            title={t('backup.preview.settings.title')}
+            subtitle={t('backup.preview.settings.subtitle')}
+            value={includesSettings}
+            onChange={setIncludesSettings}
+          />
+        </ListCard>
       )}
       <RestoreDetails backup={backup} restorePlan={restorePlan} />
     </Screen>
   );
 }
 
-function SettingsOption({ isOn, onChange }) {
+function FreeLimitNotice() {
   const { t } = useTranslation();
-  const title = t('backup.preview.settings.title');
+  const offer = usePlanStatus()?.canStartTrial ? 'trial' : 'premium';
   return (
-    <ListCard>
-      <ListRow
-        title={title}
-        subtitle={t('backup.preview.settings.subtitle')}
-        trailing={<Toggle label={title} value={isOn} onChange={onChange} />}
-      />
-    </ListCard>
+    <Banner
+      icon="crown-outline"
+      title={t('backup.preview.overLimit.title', { limit: FREE_ITEM_LIMIT })}
+      message={t(`backup.preview.overLimit.${offer}`)}
+    />
   );
 }
 

@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner/Banner.js';
-import { useAccountSecurity } from '../../hooks/useAccountSecurity.js';
 import { useSubscription } from '../../hooks/useBilling.js';
+import { usePlanStatus } from '../../hooks/usePlanStatus.js';
 
 export function SubscriptionNotice() {
   const { t } = useTranslation();
-  const { account } = useAccountSecurity();
+  const planStatus = usePlanStatus();
   const { storeName, manage } = useSubscription();
+  const canStoreCharge = planStatus?.hasSubscription && planStatus.phase !== 'cancelled';
 
-  if (!account?.isAutoRenewing) {
+  if (!canStoreCharge) {
     return (
       <Banner tone="neutral" message={t('accountDeletion.subscription.general', { storeName })} />
     );

@@ -6,7 +6,7 @@ import { ListCard } from '../../components/Card/ListCard.js';
 import { ListRow } from '../../components/ListRow/ListRow.js';
 import { RouteRow } from '../../components/RouteRow/RouteRow.js';
 import { SectionTitle } from '../../components/SectionTitle/SectionTitle.js';
-import { Toggle } from '../../components/Toggle/Toggle.js';
+import { ToggleRow } from '../../components/Toggle/ToggleRow.js';
 import { useAccountSecurity } from '../../hooks/useAccountSecurity.js';
 import { useIsOnline } from '../../hooks/useDevice.js';
 import { useSignOutEverywhere } from '../../hooks/useSignOut.js';
@@ -23,18 +23,13 @@ export function AccountSection() {
       <SectionTitle>{t('security.accountSection')}</SectionTitle>
       {!isOnline && <Banner icon="cloud-off-outline" message={t('security.offline')} />}
       <ListCard>
-        <ListRow
+        <ToggleRow
           icon="email-lock-outline"
           title={t('verification.title')}
           subtitle={t('security.twoFactor.subtitle')}
-          trailing={
-            <Toggle
-              label={t('verification.title')}
-              value={account?.twoFactorEnabled ?? false}
-              isDisabled={!account || !isOnline}
-              onChange={(isEnabled) => navigation.navigate('TwoFactor', { isEnabled })}
-            />
-          }
+          value={account?.twoFactorEnabled ?? false}
+          isDisabled={!account || !isOnline}
+          onChange={(isEnabled) => navigation.navigate('TwoFactor', { isEnabled })}
         />
         <RouteRow
           routeName="ChangePassword"

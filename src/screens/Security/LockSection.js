@@ -4,7 +4,7 @@ import { ListRow } from '../../components/ListRow/ListRow.js';
 import { BIOMETRIC_ICONS } from '../../components/PinPad/biometricIcons.js';
 import { RouteRow } from '../../components/RouteRow/RouteRow.js';
 import { SectionTitle } from '../../components/SectionTitle/SectionTitle.js';
-import { Toggle } from '../../components/Toggle/Toggle.js';
+import { ToggleRow } from '../../components/Toggle/ToggleRow.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useLock, useLockActions } from '../../hooks/useLock.js';
 
@@ -40,13 +40,13 @@ function BiometricRow() {
       />
     );
   }
-  const title = t(`lock.biometrics.${biometricType}`);
   return (
-    <ListRow
+    <ToggleRow
       icon={BIOMETRIC_ICONS[biometricType]}
-      title={title}
+      title={t(`lock.biometrics.${biometricType}`)}
       subtitle={t('security.biometrics.subtitle')}
-      trailing={<Toggle label={title} value={isBiometricEnabled} onChange={change.run} />}
+      value={isBiometricEnabled}
+      onChange={change.run}
     />
   );
 }

@@ -28,7 +28,7 @@ export function getMutationTitle(mutation, { t, formatters }) {
 
 /** Returns a formatter for each field that a user can enter, in display order. */
 function createFieldFormatters({ t, formatters, currency }) {
-  const { formatNumber, formatDate, formatGrams } = formatters;
+  const { formatNumber, formatDate, formatGrams, formatQuantity } = formatters;
   const formatAmount = (amount) => formatters.formatAmount(amount, currency);
   const formatPercent = (percent) => formatters.formatPercent(percent, { fractionDigits: 2 });
   const formatSpreads = (spreadsByGroup) =>
@@ -41,7 +41,7 @@ function createFieldFormatters({ t, formatters, currency }) {
       findPresetType(typeId)?.names[formatters.language] ?? t('common.typeGroups.custom'),
     grossWeightGrams: formatGrams,
     purity: (purity) => formatPercent(purity * 100),
-    quantity: formatNumber,
+    quantity: formatQuantity,
     purchaseDate: formatDate,
     date: formatDate,
     unitPrice: formatAmount,

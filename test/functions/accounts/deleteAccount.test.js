@@ -135,7 +135,7 @@ describe('accountDeletionJob', () => {
     await recordDeletion(await seedUserWithFile());
     server.context.fileStore = { deleteUserFiles: () => Promise.reject(new Error('unavailable')) };
 
-    await expect(runJobAfterOneHour()).rejects.toMatchObject({ message: '1 of 1 purges failed' });
+    await expect(runJobAfterOneHour()).rejects.toMatchObject({ message: 'unavailable' });
 
     expect(await server.readCollection('accountDeletions')).toHaveLength(1);
   });
