@@ -16,11 +16,6 @@ import {
 import { selectItems } from '../../../src/store/portfolioSelectors.js';
 import { pricesUpdated } from '../../../src/store/pricesSlice.js';
 import {
-  createVersionedBackend,
-  createVersionedServer,
-} from '../../fakes/backend/versionedServer.js';
-import { createFakeBasePlatform } from '../../fakes/platform/basePlatform.js';
-import {
   NOW_MS,
   USER,
   buildItem,
@@ -28,13 +23,9 @@ import {
   buildQuotes,
   buildSale,
 } from '../../support/builders.js';
-import {
-  saveReplica,
-  startSyncDevice,
-  syncDevice,
-  waitForLocalData,
-} from '../../support/syncDevice.js';
+import { saveReplica, syncDevice, waitForLocalData } from '../../support/syncDevice.js';
 import { waitForState } from '../../support/waitForState.js';
+import { startVersionedDevice } from './versionedDevice.js';
 
 const ITEM = buildItem({ quantity: 5, seller: 'Banco Aureo' });
 const IMPORT = { source: 'spreadsheet', rows: [buildItemFields({ seller: 'Banco Aureo' })] };
@@ -44,10 +35,7 @@ let device;
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: NOW_MS, doNotFake: ['setImmediate', 'nextTick'] });
-  server = createVersionedServer({ items: [ITEM] });
-  const backend = createVersionedBackend(server);
-  device = startSyncDevice({ platform: createFakeBasePlatform(), backend, user: USER });
-  await syncDevice(device);
+  ({ server, device } = await startVersionedDevice([ITEM]));
   await saveReplica(device);
   device.network.setOnline(false);
 });

@@ -3,14 +3,10 @@ import { AppError } from '../../../core/errors/appError.js';
 import { updateItem, updateSettings } from '../../../src/services/portfolio/portfolioActions.js';
 import { getServerTimeMs } from '../../../src/services/sync/serverTime.js';
 import { selectRejectedMutations, selectSyncErrorCode } from '../../../src/store/mutationsSlice.js';
-import {
-  createVersionedBackend,
-  createVersionedServer,
-} from '../../fakes/backend/versionedServer.js';
-import { createFakeBasePlatform } from '../../fakes/platform/basePlatform.js';
-import { NOW_MS, USER, buildItem } from '../../support/builders.js';
-import { startSyncDevice, syncDevice } from '../../support/syncDevice.js';
+import { NOW_MS, buildItem } from '../../support/builders.js';
+import { syncDevice } from '../../support/syncDevice.js';
 import { waitForState } from '../../support/waitForState.js';
+import { startVersionedDevice } from './versionedDevice.js';
 
 const ITEM = buildItem();
 
@@ -19,10 +15,7 @@ let device;
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: NOW_MS, doNotFake: ['setImmediate', 'nextTick'] });
-  server = createVersionedServer({ items: [ITEM] });
-  const backend = createVersionedBackend(server);
-  device = startSyncDevice({ platform: createFakeBasePlatform(), backend, user: USER });
-  await syncDevice(device);
+  ({ server, device } = await startVersionedDevice([ITEM]));
 });
 
 afterEach(() => {
