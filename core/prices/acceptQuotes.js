@@ -1,4 +1,5 @@
-import { MINUTE_MS } from '../dates/calendarDate.js';
+import { DAY_MS, MINUTE_MS } from '../dates/calendarDate.js';
+import { MAX_EXCHANGE_RATE_AGE_DAYS } from './priceHistory.js';
 import { WEEKEND_DAY_INDEXES } from './quotes.js';
 
 const MAX_UNCONFIRMED_CHANGE = 0.2;
@@ -31,7 +32,15 @@ export function acceptQuotes({ fetchedQuotes, publishedQuotes, unconfirmedQuotes
       delete result.unconfirmedQuotes[seriesName];
     }
   }
-  return result;
+  const rateQuote = result.acceptedQuotes.eurUsd ?? publishedQuotes.eurUsd;
+  return isExpiredRate(rateQuote, nowMs) ? { ...result, acceptedQuotes: {} } : result;
+}
+
+// A new dollar price at an old rate would be a wrong euro price labelled as live.
+function isExpiredRate(rateQuote, nowMs) {
+  return (
+    rateQuote !== undefined && nowMs - rateQuote.quotedAt > MAX_EXCHANGE_RATE_AGE_DAYS * DAY_MS
+  );
 }
 
 // Some sources repeat a closed market's last price with the current time. Publishing that would

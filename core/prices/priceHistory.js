@@ -10,7 +10,7 @@ const RANGE_DAY_COUNTS = { '1D': 1, '1W': 7, '1M': 31, '1Y': 366, All: Infinity 
 const INTRADAY_RANGES = ['1D', '1W'];
 
 // Covers weekends and bank holidays, on which no exchange rate is published.
-const MAX_EXCHANGE_RATE_AGE_DAYS = 7;
+export const MAX_EXCHANGE_RATE_AGE_DAYS = 7;
 const MAX_MARKET_CLOSURE_DAYS = 4;
 
 export const INTRADAY_RETENTION_MS = 10 * DAY_MS;

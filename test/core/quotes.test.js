@@ -81,3 +81,17 @@ describe('acceptQuotes', () => {
     );
   });
 });
+
+test.each([
+  [7, ['gold']],
+  [8, []],
+])('with an exchange rate %d days old, acceptQuotes accepts %j', (ageDays, expectedSeriesNames) => {
+  const { acceptedQuotes } = acceptQuotes({
+    fetchedQuotes: convertToQuotes({ gold: 4000 }, NOW_MS),
+    publishedQuotes: convertToQuotes({ eurUsd: 1.25 }, NOW_MS - ageDays * DAY_MS),
+    unconfirmedQuotes: {},
+    nowMs: NOW_MS,
+  });
+
+  expect(Object.keys(acceptedQuotes)).toEqual(expectedSeriesNames);
+});
