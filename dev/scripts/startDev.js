@@ -11,13 +11,17 @@ import { DEV_PORTS, LOOPBACK_HOST, PROJECT_ID } from '../emulators/emulatorSetti
 import { startEmulators } from '../emulators/startEmulators.js';
 import { createDevContext } from '../functions/createDevContext.js';
 import { DEV_ACCOUNTS, DEV_PASSWORD, seedDevData } from '../seed/seedDevData.js';
-import { startSampleChatServer } from '../servers/sampleChatServer.js';
+import { SAMPLE_CHAT_PORT, startSampleChatServer } from '../servers/sampleChatServer.js';
 import { DEV_DIRECTORY, PROJECT_DIRECTORY } from './directories.js';
 import { isPortOpen, runScript } from './processes.js';
 import { EXPO_PORTS, startExpo } from './startExpo.js';
 
 async function requireFreePorts() {
-  for (const port of [...Object.values(DEV_PORTS), ...Object.values(EXPO_PORTS)]) {
+  for (const port of [
+    ...Object.values(DEV_PORTS),
+    ...Object.values(EXPO_PORTS),
+    SAMPLE_CHAT_PORT,
+  ]) {
     if (await isPortOpen(port)) {
       throw new Error(`Port ${port} is in use. Stop the process that listens on it.`);
     }
