@@ -47,6 +47,10 @@ export function MarketChartCard({ title, series, valueKey, metal, initialRange, 
                 : t('marketChart.since', { time: formatPointTime(points[0]) })}
             </AppText>
           </Row>
+          <Row canWrap gap="lg" style={styles.extremes}>
+            <ExtremeValue label={t('marketChart.low')} amount={formatValue(low)} />
+            <ExtremeValue label={t('marketChart.high')} amount={formatValue(high)} />
+          </Row>
           <View style={styles.chart}>
             <LineChart
               points={points}
@@ -64,10 +68,6 @@ export function MarketChartCard({ title, series, valueKey, metal, initialRange, 
             />
           </View>
           <TimeAxis points={points} />
-          <Row canWrap justify="space-between" style={styles.extremes}>
-            <ExtremeValue label={t('marketChart.low')} amount={formatValue(low)} />
-            <ExtremeValue label={t('marketChart.high')} amount={formatValue(high)} />
-          </Row>
         </>
       )}
       <View style={styles.rangeSelector}>

@@ -12,7 +12,13 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.button,
     overflow: 'hidden',
   },
-  playButton: { padding: 6, borderRadius: RADIUS.pill, backgroundColor: BRAND_COLORS.chartGold },
+  playButton: {
+    padding: 6,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1.5,
+    borderColor: BRAND_COLORS.chartGold,
+    backgroundColor: BRAND_COLORS.navy,
+  },
 });
 
 /** The picture of an article or a video. Its icon shows while `imageUrl` is missing or not loaded. */
@@ -25,7 +31,7 @@ export function MediaThumbnail({ imageUrl, isVideo, iconSize = 24, style }) {
       )}
       {isVideo && (
         <View style={styles.playButton}>
-          <Icon name="play" size={iconSize} color="onPrimary" />
+          <Icon name="play" size={iconSize} />
         </View>
       )}
     </Hero>

@@ -103,7 +103,7 @@ function VideoRow({ videoId, title }) {
   );
 }
 
-/** Word matching often misses an indirect question, so the other articles stay one tap away. */
+/** Word matching can miss an indirect question, so the other articles stay one tap away. */
 function RelatedArticles({ articles }) {
   const { t } = useTranslation();
   const { openRoute } = useRouteAccess();
