@@ -198,6 +198,12 @@ describe('the report', () => {
     expect(await exportReport(services)).not.toContain(USER.email);
   });
 
+  test('its preview shows the total weight', async () => {
+    await renderRoute('Report');
+
+    expect(screen.getByText('29.28 g')).toBeOnTheScreen();
+  });
+
   test('its preview hides the total weight along with the amounts', async () => {
     await renderRoute('Report', { preferences: { areAmountsHidden: true } });
 

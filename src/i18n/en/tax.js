@@ -39,8 +39,8 @@ export const messages = {
     },
     calculation: {
       proceeds: 'Sold on {{date}}',
-      cost: 'Cost: {{quantity}} × {{unitCost}}',
-      costWithFees: 'Cost with fees: {{quantity}} × {{unitCost}}',
+      cost: 'Cost: {{quantity}}\u00a0×\u00a0{{unitCost}}',
+      costWithFees: 'Cost with fees: {{quantity}}\u00a0×\u00a0{{unitCost}}',
       unknownCost: 'This item has no stated value, so its cost counts as zero. Edit it to add one.',
     },
     saleEffect: {

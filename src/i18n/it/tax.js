@@ -6,10 +6,10 @@ export const messages = {
     estimate: 'Imposta sostitutiva stimata ({{rate}}%)',
     basis: {
       gain_zero: 'Nessuna vendita nel {{year}}',
-      gain_one: '1 vendita nel {{year}}, con una plusvalenza di {{amount}}',
-      gain_other: '{{count}} vendite nel {{year}}, con una plusvalenza di {{amount}}',
-      loss_one: '1 vendita nel {{year}}, con una minusvalenza di {{amount}}',
-      loss_other: '{{count}} vendite nel {{year}}, con una minusvalenza netta di {{amount}}',
+      gain_one: '1 vendita nel {{year}}: plusvalenza di {{amount}}',
+      gain_other: '{{count}} vendite nel {{year}}: plusvalenza di {{amount}}',
+      loss_one: '1 vendita nel {{year}}: minusvalenza di {{amount}}',
+      loss_other: '{{count}} vendite nel {{year}}: minusvalenza netta di {{amount}}',
     },
     purchases: 'Acquisti',
     sales: 'Vendite',
@@ -32,17 +32,15 @@ export const messages = {
     withoutProof: {
       title_one: '1 vendita senza prova del costo',
       title_other: '{{count}} vendite senza prova del costo',
-      message_one:
-        'Senza un documento si tassa l’intero corrispettivo e l’imposta stimata è di {{amount}}.',
-      message_other:
-        'Senza documenti si tassa il loro intero corrispettivo e l’imposta stimata è di {{amount}}.',
+      message_one: 'Si tassa l’intero corrispettivo e la stima diventa {{amount}}.',
+      message_other: 'Si tassa il loro intero corrispettivo e la stima diventa {{amount}}.',
       estimate: 'Stima senza prova del costo',
       action: 'Allega il documento',
     },
     calculation: {
       proceeds: 'Vendita: {{date}}',
-      cost: 'Costo: {{quantity}} × {{unitCost}}',
-      costWithFees: 'Costo con le spese: {{quantity}} × {{unitCost}}',
+      cost: 'Costo: {{quantity}}\u00a0×\u00a0{{unitCost}}',
+      costWithFees: 'Costo con le spese: {{quantity}}\u00a0×\u00a0{{unitCost}}',
       unknownCost:
         'Per questo oggetto manca il valore, quindi il costo vale zero. Modificalo per indicarlo.',
     },
@@ -50,7 +48,7 @@ export const messages = {
       increase: 'L’imposta stimata sale di {{amount}}',
       decrease: 'L’imposta stimata scende di {{amount}}',
       unchanged: 'L’imposta stimata non cambia',
-      total: 'Con questa vendita la stima per il {{year}} è di {{amount}}.',
+      total: 'Stima {{year}} con questa vendita: {{amount}}.',
     },
     export: {
       action: 'Esporta per il commercialista',
@@ -101,7 +99,7 @@ export const messages = {
     },
     legalSource:
       'Testo unico delle imposte sui redditi (TUIR), articoli 67 e 68 in vigore a ottobre 2026, rinumerati 76 e 77 dal 2027.',
-    disclaimer: 'È una stima, non una consulenza finanziaria o fiscale.',
+    disclaimer: 'Non è una consulenza finanziaria o fiscale.',
   },
 };
 

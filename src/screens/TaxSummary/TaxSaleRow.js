@@ -5,7 +5,6 @@ import { ListRow } from '../../components/ListRow/ListRow.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useEuroFormatter } from '../../hooks/useTaxSummary.js';
 import { getGainColor } from '../../theme/tones.js';
-import { styles } from './styles.js';
 
 export function TaxSaleRow({ row, onPress }) {
   const { t } = useTranslation();
@@ -21,16 +20,12 @@ export function TaxSaleRow({ row, onPress }) {
       tone={row.hasProofOfCost ? 'neutral' : 'warning'}
       title={title}
       subtitle={subtitle}
-      trailing={
-        <AppText
-          weight="semibold"
-          align="right"
-          color={getGainColor(row.gainCents)}
-          style={styles.gain}
-        >
+      value={
+        <AppText weight="semibold" color={getGainColor(row.gainCents)}>
           {gainText}
         </AppText>
       }
+      trailing={false}
       onPress={onPress}
     />
   );

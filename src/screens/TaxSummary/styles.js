@@ -13,6 +13,5 @@ export const styles = StyleSheet.create({
   },
   noticeText: { flex: 1 },
   link: { textDecorationLine: 'underline' },
-  gain: { maxWidth: '42%' },
   assumptions: { paddingTop: SPACING.md },
 });

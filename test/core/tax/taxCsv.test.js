@@ -47,5 +47,5 @@ test('includes the estimate without proof of cost', () => {
 });
 
 test('ends with the assumptions and the disclaimer', () => {
-  expect(buildItalianCsv()).toMatch(/LIFO[^]+non una consulenza finanziaria o fiscale\.$/);
+  expect(buildItalianCsv()).toMatch(/LIFO[^]+Non è una consulenza finanziaria o fiscale\.$/);
 });
