@@ -1,3 +1,5 @@
+import { listRangePoints } from '../prices/priceHistory.js';
+
 export const COMPARISON_BASE = 100;
 
 /**
@@ -25,6 +27,17 @@ export function buildComparison({ gold, silver, bitcoin }) {
       silver: rebaseColumn(1),
       bitcoin: rebaseColumn(2),
     };
+  });
+}
+
+/** Bitcoin trades while the metals' market is closed, so `range` is measured from gold's quote. */
+export function buildRangeComparison({ gold, silver, bitcoin }, range) {
+  const listPoints = (series) =>
+    listRangePoints({ ...series, range, endMs: gold.latestPoint?.timeMs });
+  return buildComparison({
+    gold: listPoints(gold),
+    silver: listPoints(silver),
+    bitcoin: listPoints(bitcoin),
   });
 }
 

@@ -82,13 +82,19 @@ export function findExchangeRate(dailyRows, date) {
 
 /**
  * Returns the points of a chart range, ending with `latestPoint`. The range is measured back from
- * that quote, so 1D shows the last trading day while the market is closed.
+ * `endMs`, by default that quote's time, so 1D shows the last trading day while the market is closed.
  */
-export function listRangePoints({ dailyPoints, intradayPoints, latestPoint, range }) {
+export function listRangePoints({
+  dailyPoints,
+  intradayPoints,
+  latestPoint,
+  range,
+  endMs = latestPoint?.timeMs,
+}) {
   if (!latestPoint) {
     return [];
   }
-  const startMs = latestPoint.timeMs - RANGE_DAY_COUNTS[range] * DAY_MS;
+  const startMs = endMs - RANGE_DAY_COUNTS[range] * DAY_MS;
   const recentPoints = INTRADAY_RANGES.includes(range)
     ? intradayPoints.filter(({ timeMs }) => timeMs >= startMs && timeMs < latestPoint.timeMs)
     : [];

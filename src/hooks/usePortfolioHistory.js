@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { buildComparison } from '../../core/charts/comparison.js';
+import { buildRangeComparison } from '../../core/charts/comparison.js';
 import { buildTrend } from '../../core/charts/trend.js';
 import { selectHoldingsTimeline, selectSalesTotal } from '../store/historySelectors.js';
-import { usePriceSeries, useRangePoints } from './usePrices.js';
+import { usePriceSeries } from './usePrices.js';
 
 export function useTrend(range) {
   const timeline = useSelector(selectHoldingsTimeline);
@@ -15,10 +15,13 @@ export function useTrend(range) {
 }
 
 export function useComparison(range) {
-  const gold = useRangePoints('gold', range);
-  const silver = useRangePoints('silver', range);
-  const bitcoin = useRangePoints('bitcoin', range);
-  return useMemo(() => buildComparison({ gold, silver, bitcoin }), [gold, silver, bitcoin]);
+  const gold = usePriceSeries('gold');
+  const silver = usePriceSeries('silver');
+  const bitcoin = usePriceSeries('bitcoin');
+  return useMemo(
+    () => buildRangeComparison({ gold, silver, bitcoin }, range),
+    [gold, silver, bitcoin, range],
+  );
 }
 
 export function useSalesTotal() {

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { buildComparison } from '../../core/charts/comparison.js';
+import { buildComparison, buildRangeComparison } from '../../core/charts/comparison.js';
 import { downsamplePoints, findLowAndHigh } from '../../core/charts/downsample.js';
 import { buildTrend } from '../../core/charts/trend.js';
 import { calculateTypeBreakdown, findSliceAtOffset } from '../../core/charts/typeBreakdown.js';
@@ -19,15 +19,15 @@ function buildPoints(pricesByDate) {
   }));
 }
 
-function buildAllTimeTrend(items, pricesByDate) {
+function buildPriceSeries(pricesByDate) {
   const points = buildPoints(pricesByDate);
+  return { dailyPoints: points.slice(0, -1), intradayPoints: [], latestPoint: points.at(-1) };
+}
+
+function buildAllTimeTrend(items, pricesByDate) {
   return buildTrend({
     timeline: buildHoldingsTimeline({ items, sales: [] }),
-    priceSeries: {
-      dailyPoints: points.slice(0, -1),
-      intradayPoints: [],
-      latestPoint: points.at(-1),
-    },
+    priceSeries: buildPriceSeries(pricesByDate),
     range: 'All',
   });
 }
@@ -157,6 +157,15 @@ describe('buildComparison', () => {
 
     expect(buildComparison({ gold: points, silver: points, bitcoin: [] })).toEqual([]);
   });
+});
+
+test('on a Sunday the 1D comparison starts on the day before the last gold quote', () => {
+  const metal = buildPriceSeries({ '2027-01-07': 100, '2027-01-08': 101 });
+  const bitcoin = buildPriceSeries({ '2027-01-07': 5, '2027-01-08': 5, '2027-01-10': 6 });
+
+  const [firstPoint] = buildRangeComparison({ gold: metal, silver: metal, bitcoin }, '1D');
+
+  expect(firstPoint.timeMs).toBe(Date.parse('2027-01-07'));
 });
 
 describe('type breakdown', () => {
