@@ -26,28 +26,22 @@ export const FORMAT_VALUES = {
   weightUnit: Object.keys(GRAMS_PER_UNIT),
 };
 
+export const PRICE_FIELDS = ['unitPrice', 'totalPrice'];
+
+// Without its period, "cad" is the Canadian dollar.
+const EACH_PATTERN = / (cad\.|cadaun[oa]|l['’]un[oa]|each)$/i;
+
 /** Removes the apostrophe that an export puts before formula-like text. */
 function parseTextCell(cell) {
   const text = getCellText(cell).normalize('NFC');
   return text.startsWith("'") && FORMULA_PATTERN.test(text.slice(1)) ? text.slice(1) : text;
 }
 
-function parsePriceCell(cell, column) {
-  const amount = parseAmountCell(cell, column.decimalSeparator);
-  if (!amount) {
-    return null;
-  }
-  const mayBeThousands =
-    amount.value < 1000 &&
-    !column.isFormatChosen &&
-    typeof cell === 'string' &&
-    /[.,]\d{3}(?!\d)/.test(cell);
-  return {
-    value: amount.value,
-    currency: amount.currency,
-    headerCurrency: column.currency,
-    mayBeThousands,
-  };
+function parsePriceCell(cell, { field, decimalSeparator, currency: headerCurrency }) {
+  const canSayEach = field === 'unitPrice' && typeof cell === 'string';
+  const amountCell = canSayEach ? cell.replace(EACH_PATTERN, '') : cell;
+  const amount = parseAmountCell(amountCell, decimalSeparator);
+  return amount && { value: amount.value, currency: amount.currency, headerCurrency };
 }
 
 const TEXT = { parse: parseTextCell };

@@ -1,12 +1,13 @@
 import { getCellText, isBlankCell, listFilledCells, normalizeCell } from '../cells/cell.js';
 import { parseCurrencyCell } from '../cells/currency.js';
 import { mentionsSale, parseOriginCell } from '../cells/keywords.js';
+import { PRICE_FIELDS } from './columnFields.js';
 import { findHeaderRule, hasDates } from './headerRules.js';
 
 export const HEADER_SEARCH_ROW_COUNT = 50;
 
 const MIN_HEADER_SCORE = 2;
-const ESSENTIAL_FIELDS = [['name', 'type'], ['purchaseDate'], ['unitPrice', 'totalPrice']];
+const ESSENTIAL_FIELDS = [['name', 'type'], ['purchaseDate'], PRICE_FIELDS];
 const MAX_HEADER_LENGTH = 80;
 const UNIT_PATTERN =
   /^(g|gr|grammi|grams|kg|ozt?|once|pz|pcs|n|nr|kt?|%|‰|[gdmay]+(\/[gdmay]+){2})\.?$/;

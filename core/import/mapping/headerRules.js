@@ -12,6 +12,9 @@ const hasTransactionKinds = (cells) => cells.some(isTransactionKind);
 const hasOnlyTransactionKinds = (cells) =>
   cells.every((cell) => !normalizeCell(cell).includes(' ') && isTransactionKind(cell));
 const hasOnlyCounts = (cells) => cells.every((cell) => /^\d\d?$/.test(normalizeCell(cell)));
+const COIN_SIZE_PATTERN =
+  /^(1\/\d+|mezz[ao]|half)$|\d ?(fr|lire|pesos|ducat|coron|fiorin|march|rubl)/;
+const hasCoinSizes = (cells) => cells.some((cell) => COIN_SIZE_PATTERN.test(normalizeCell(cell)));
 
 export function hasDates(cells) {
   return cells.some((cell) => parseDateCell(cell, 'dayFirst') ?? parseDateCell(cell, 'monthFirst'));
@@ -29,7 +32,8 @@ function hasQuantities(cells) {
 /**
  * The first rule whose `pattern` matches a header, and whose `accepts` passes on the column's first
  * cells, gives the column's field. A null field is a column to ignore. A rule with `isWeak` applies
- * only if no other column has that field.
+ * only if no other column has that field, and one with `mayBeMarketValue` only if no other column
+ * has a price. `isAmbiguous` marks a price that may be per piece or in total.
  */
 const HEADER_RULES = [
   {
@@ -46,6 +50,16 @@ const HEADER_RULES = [
     field: 'isSold',
     pattern:
       /\b(vendut[oaie]|sold|data (di |della )?(vendita|cessione)|(sale|sell) date|date of sale)\b/,
+  },
+  {
+    field: 'type',
+    pattern:
+      /^(taglio|pezzatura|frazione|(valore )?(facciale|nominale)|size|fraction|denomination|face value)$/,
+    accepts: hasCoinSizes,
+  },
+  {
+    field: null,
+    pattern: /^((prezzo|valore) (dell |del )?(oro|metallo|fino)|(gold|metal) (price|value))\b/,
   },
   {
     field: null,
@@ -115,6 +129,18 @@ const HEADER_RULES = [
     accepts: hasDigits,
     isWeak: true,
   },
+  { field: 'unitPrice', pattern: /^(valore unitario|unit value)( \S+)?$/, mayBeMarketValue: true },
+  {
+    field: 'totalPrice',
+    pattern: /^(valore totale|total value|controvalore)( \S+)?$/,
+    mayBeMarketValue: true,
+  },
+  {
+    field: 'unitPrice',
+    pattern: /^(valore|value)( (in )?(€|\$|euro?|usd|lire))?$/,
+    mayBeMarketValue: true,
+    isAmbiguous: true,
+  },
   {
     field: 'unitPrice',
     pattern:
@@ -123,10 +149,11 @@ const HEADER_RULES = [
   {
     field: 'quantity',
     pattern:
-      /\b(quantita|quantity|quant|q ?ta|q ?ty|qt|pezzi|pz|pieces|pcs|count|(n|nr|num|numero|no|number) (di |of )?(monete|coins|items))\b|^q$/,
+      /\b(quantita|quantity|quant[ei]?|how many|esemplari|q ?ta|q ?ty|qt|pezzi|pz|pieces|pcs|count|(n|nr|num|numero|no|number) (di |of )?(monete|coins|items))\b|^q$/,
   },
   { field: 'totalPrice', pattern: /^(?!.*\b(valore|value)\b).*\b(totale?|tot|complessiv[oa])\b/ },
-  { field: 'unitPrice', pattern: /\b(prezzo|price)\b/ },
+  { field: 'totalPrice', pattern: /\bvalore totale (di |d )?(acquisto|carico)\b/ },
+  { field: 'unitPrice', pattern: /\b(prezzo|price)\b/, isAmbiguous: true },
   {
     field: 'quantity',
     pattern: /^(amount|units|unita|monete|coins)$/,
@@ -139,11 +166,13 @@ const HEADER_RULES = [
       /\b(importo|spesa|speso|pagat[oaie]|investito|investimento|esborso|amount|paid|spent|invested|cost basis)\b/,
     accepts: hasDigits,
     isWeak: true,
+    isAmbiguous: true,
   },
   {
     field: 'unitPrice',
     pattern:
-      /\b(costo|cost|valore (di |d )?(acquisto|carico)|purchase value)\b|^(€|\$|euro?|usd|lire)$/,
+      /\b(costo|cost|valore (di |d )?(acquisto|carico|successione|dichiarato)|(purchase|declared|probate) value)\b|^(€|\$|euro?|usd|lire)$/,
+    isAmbiguous: true,
     isWeak: true,
   },
   {

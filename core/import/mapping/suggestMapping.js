@@ -1,20 +1,23 @@
 import { AppError } from '../../errors/appError.js';
 import { isBlankCell, isBlankRow } from '../cells/cell.js';
-import { findCurrency } from '../cells/currency.js';
+import { findCurrency, parseCurrencyCell } from '../cells/currency.js';
 import { mentionsGold, mentionsOtherMetal } from '../cells/keywords.js';
 import { findWeightUnit } from '../cells/weight.js';
 import { forEachInChunks } from '../forEachInChunks.js';
 import { findNamedPresets } from '../types/findNamedPresets.js';
 import { parseItemName } from '../types/parseItemName.js';
-import { COLUMN_FIELDS } from './columnFields.js';
+import { COLUMN_FIELDS, PRICE_FIELDS } from './columnFields.js';
 import { findHeaderRow, isUnitsRow, listHeaders } from './headerRow.js';
 import { findHeaderRule, hasDates } from './headerRules.js';
 import { inferFormats } from './inferFormats.js';
+import { inferPriceColumn } from './inferPriceColumn.js';
 import { inferWeightColumn } from './inferWeightColumn.js';
 
 const SAMPLE_COUNT = 30;
 const FEES_INCLUDED_PATTERN =
   /\b(incl|compres|con (spese|commissioni|spedizione)|with (fees|shipping))/i;
+const TITLE_CURRENCY_PATTERN =
+  /\b(?:prezzi|importi|valori|cifre|prices|amounts|values) (?:[a-z]+ ){0,2}in ([a-z€$£]+)/i;
 
 /** Returns the first sheet with data and the best header, unless it is named after another metal. */
 export function suggestSheet(sheets) {
@@ -46,10 +49,11 @@ export async function suggestMapping(sheet, { locale, onProgress }) {
   const columns = await listColumns(headers, dataRows, onProgress);
   const fields =
     headerRowIndex < 0 ? suggestFieldsFromCells(columns) : suggestFieldsFromHeaders(columns);
+  const titleCurrency = findTitleCurrency(sheet.rows.slice(0, Math.max(0, headerRowIndex)));
   const mappedColumns = columns.map((column, position) => ({
     ...column,
     field: fields[position],
-    currency: findHeaderCurrency(column.header),
+    currency: findHeaderCurrency(column.header) ?? titleCurrency,
     weightUnit: findWeightUnit(column.header) ?? 'g',
   }));
   const sampleRows = dataRows.slice(0, SAMPLE_COUNT);
@@ -62,7 +66,7 @@ export async function suggestMapping(sheet, { locale, onProgress }) {
     ),
     defaults: { currency: 'EUR', origin: 'purchase', purchaseDate: null },
   };
-  return inferFormats(sheet, mapping, { locale, onProgress });
+  return inferPriceColumn(sheet, await inferFormats(sheet, mapping, { locale, onProgress }));
 }
 
 /** Returns the columns that have a header or a cell, each with its first cells as `samples`. */
@@ -83,8 +87,16 @@ async function listColumns(headers, dataRows, onProgress) {
   return columns.filter(({ header, samples }) => header !== '' || samples.length > 0);
 }
 
-function suggestFieldsFromHeaders(columns) {
+function findColumnRules(columns) {
   const rules = columns.map(({ header, samples }) => findHeaderRule(header, samples));
+  const hasPrice = rules.some(
+    (rule) => PRICE_FIELDS.includes(rule?.field) && !rule.mayBeMarketValue,
+  );
+  return rules.map((rule) => (hasPrice && rule?.mayBeMarketValue ? null : rule));
+}
+
+function suggestFieldsFromHeaders(columns) {
+  const rules = findColumnRules(columns);
   const fields = columns.map(() => null);
   for (const isWeak of [false, true]) {
     rules.forEach((rule, position) => {
@@ -108,6 +120,12 @@ function suggestFieldsFromHeaders(columns) {
 function findHeaderCurrency(header) {
   const isEnglish = /\b(price|cost|total|paid|amount|fees?)\b/i.test(header);
   return findCurrency(isEnglish ? header : header.replace(/\bcad\b|\bl['’]/gi, ''));
+}
+
+/** Reads a note above the table, such as "Importi in lire". */
+function findTitleCurrency(titleRows) {
+  const match = TITLE_CURRENCY_PATTERN.exec(titleRows.flat().join(' '));
+  return match && parseCurrencyCell(match[1]);
 }
 
 function canShareField(field, firstColumn, column) {

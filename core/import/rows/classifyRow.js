@@ -5,8 +5,6 @@ import { parseItemName } from '../types/parseItemName.js';
 
 const TOTAL_PATTERN =
   /^\W*((sub|grand?)[ -]?)?(tot|total[eis]?|somma|sum|media|average|riepilogo|saldo)\b|\b(total[ei]?|complessivo)\W*$/;
-const PLURAL_PATTERN =
-  /^\D*(sterline|marenghi|lingotti|lingottini|sovereigns|krugerrands|eagles|bars)\b\D*$/;
 // What a formula shows in a row that has no inputs yet: a zero amount or an error.
 const EMPTY_FORMULA_PATTERN = /^(€? ?0([.,]0+)? ?(€|EUR|%|g)?|#[A-Z].*)$/;
 const MIN_OTHER_HEADER_SCORE = 3;
@@ -51,8 +49,7 @@ function repeatsHeader(cells, headerCells) {
 function isTitle(cell) {
   const text = normalizeCell(cell);
   const isAmount = /^[^a-z]*\d[^a-z]*$/.test(text) && !/^(19|20)\d\d$/.test(text);
-  return (
-    !isAmount &&
-    (PLURAL_PATTERN.test(text) || findNamedPresets(parseItemName(text)).presets.length === 0)
-  );
+  const name = parseItemName(text);
+  const isBarePlural = name.isPlural && !/\d/.test(text);
+  return !isAmount && (isBarePlural || findNamedPresets(name).presets.length === 0);
 }

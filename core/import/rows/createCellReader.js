@@ -1,8 +1,10 @@
 import { getCellText, isBlankCell } from '../cells/cell.js';
-import { parseOriginCell } from '../cells/keywords.js';
+import { parseOriginCell, statesNoAmount } from '../cells/keywords.js';
 import { findWeightUnit } from '../cells/weight.js';
-import { COLUMN_FIELDS } from '../mapping/columnFields.js';
+import { COLUMN_FIELDS, PRICE_FIELDS } from '../mapping/columnFields.js';
 import { memoize } from '../memoize.js';
+
+const AMOUNT_FIELDS = [...PRICE_FIELDS, 'totalFees'];
 
 /**
  * Returns `readCells(cells)`, which gives `{ values, problems }`: the parsed value of each mapped
@@ -31,7 +33,7 @@ export function createCellReader(columns) {
         values[field] = combine && field in values ? combine(values[field], value) : value;
       } else if (isOriginInPriceColumn(field, cell)) {
         values.origin ??= parseOriginCell(cell);
-      } else {
+      } else if (!(AMOUNT_FIELDS.includes(field) && statesNoAmount(cell))) {
         problems.push({ field, code: errorCode, text: getCellText(cell) });
       }
     }
@@ -49,9 +51,8 @@ function attachUnit(weightCell, unitCell) {
 
 /** Users write "regalo" or "eredità" where the price would be. */
 function isOriginInPriceColumn(field, cell) {
-  const isPriceColumn = field === 'unitPrice' || field === 'totalPrice';
   return (
-    isPriceColumn &&
+    PRICE_FIELDS.includes(field) &&
     !/\d/.test(getCellText(cell)) &&
     ['gift', 'inheritance'].includes(parseOriginCell(cell))
   );

@@ -9,7 +9,7 @@ import { parseItemName } from '../types/parseItemName.js';
 import { findMisreadPrice, resolvePrice } from './resolvePrice.js';
 
 const TYPE_FIELDS = ['typeId', 'name', 'grossWeightGrams', 'purity', 'fineGoldGrams'];
-const PRICE_FIELDS = ['unitPrice', 'currencyUnitsPerEur'];
+const COST_FIELDS = ['unitPrice', 'currencyUnitsPerEur'];
 
 /** The fields whose errors are only a consequence of a problem with the key's field. */
 const DEPENDENT_FIELDS = {
@@ -20,11 +20,14 @@ const DEPENDENT_FIELDS = {
   fineGoldGrams: TYPE_FIELDS,
   totalFineGoldGrams: TYPE_FIELDS,
   purity: TYPE_FIELDS,
-  quantity: PRICE_FIELDS,
-  totalPrice: PRICE_FIELDS,
-  origin: PRICE_FIELDS,
+  quantity: COST_FIELDS,
+  totalPrice: COST_FIELDS,
+  origin: COST_FIELDS,
   purchaseDate: ['currencyUnitsPerEur'],
 };
+
+/** A problem with one of these fields already explains an implausible price. */
+const LOW_PRICE_CAUSES = ['row', 'metal', 'currency'];
 
 // "2 sterline" and "5 sterline" are also the face values of larger coins.
 const SOVEREIGN_FACE_VALUES = [2, 5];
@@ -76,16 +79,20 @@ export function createItemBuilder({ defaults, today, dailyRows }) {
       storageLocation: values.storageLocation ?? null,
       notes: values.notes ?? null,
     };
+    Object.assign(fields, type.fields);
     const price = resolvePrice(values, fields, { defaults, findUsdRate });
-    Object.assign(fields, type.fields, price.fields);
+    Object.assign(fields, price.fields);
 
     const problems = [...cellProblems];
     addProblem(problems, type.errorCode && { field: 'typeId', code: type.errorCode });
     addProblem(problems, count.problem);
-    addProblem(problems, price.problem ?? findMisreadPrice(values, fields));
+    addProblem(problems, price.problem);
     const errors = validateItem(fields, { today });
     for (const field in errors) {
       addProblem(problems, { field, code: errors[field] });
+    }
+    if (!problems.some(({ field }) => LOW_PRICE_CAUSES.includes(field))) {
+      addProblem(problems, findMisreadPrice(values, fields));
     }
     return { fields, problems };
   };
@@ -123,9 +130,12 @@ function getMeasures(values, quantity) {
   };
 }
 
-/** A count in the name ("3 sterline") stands in for a missing quantity, and must not contradict one. */
-function resolveQuantity(values, { pieceCount, words }, defaults) {
-  const quantity = values.quantity ?? pieceCount ?? defaults.quantity;
+/**
+ * A count in the name ("3 sterline") replaces a missing quantity, and must not contradict one.
+ * A plural without a count ("Sterline") never defaults to one piece.
+ */
+function resolveQuantity(values, { pieceCount, isPlural, words }, defaults) {
+  const quantity = values.quantity ?? pieceCount ?? (isPlural ? null : defaults.quantity);
   if (!pieceCount || values.quantity === pieceCount) {
     return { quantity, problem: null };
   }

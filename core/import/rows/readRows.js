@@ -1,5 +1,6 @@
 import { getCellText, isBlankCell, isBlankRow, listFilledCells } from '../cells/cell.js';
 import {
+  hasSoldRemark,
   mentionsGold,
   mentionsOtherMetal,
   mentionsSale,
@@ -112,16 +113,16 @@ function findRowProblem(values, { hasOtherColumns, isSales, otherMetalTitle }) {
   if (hasOtherColumns) {
     return { field: 'row', code: 'otherTable' };
   }
-  // In the app's own export, which has `typeId`, the quantity already excludes the pieces sold.
-  if (
-    values.origin === 'sale' ||
-    (isSales && !values.origin) ||
-    (values.isSold && !values.typeId)
-  ) {
+  if (values.origin === 'sale' || (isSales && !values.origin) || isMarkedSold(values)) {
     return { field: 'row', code: 'soldRow' };
   }
   if (otherMetalTitle && !values.metal && !mentionsGold(values.name ?? values.type)) {
     return { field: 'metal', code: 'otherMetalSection', text: otherMetalTitle };
   }
   return null;
+}
+
+/** In the app's own export, which has `typeId`, the quantity already excludes the pieces sold. */
+function isMarkedSold({ typeId, isSold, name, type, notes }) {
+  return !typeId && (isSold || [name, type, notes].some((text) => text && hasSoldRemark(text)));
 }

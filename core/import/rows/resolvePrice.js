@@ -1,38 +1,29 @@
-import { FIXED_UNITS_PER_EUR, TRANSACTION_CURRENCIES } from '../../money/currencies.js';
+import { FIXED_UNITS_PER_EUR } from '../../money/currencies.js';
+import { calculateGoldValueRatio } from '../goldValueRatio.js';
+import { findStatedCurrency, resolveCurrency } from './resolveCurrency.js';
 
 // A sheet's unit price is rounded to the cent, and its total often to the whole unit.
 const UNIT_PRICE_TOLERANCE = 0.01;
 const TOTAL_TOLERANCE = 0.5;
-const MIN_PLAUSIBLE_EUR_PER_GRAM = 0.5;
+// Above what silver costs, and far below any bargain.
+const MIN_GOLD_VALUE_RATIO = 0.05;
 
 /**
  * Returns `{ fields, problem }` with the price, fees, currency and exchange rate of a row.
  * The amounts in `values` are `{ value, currency, headerCurrency }`.
  */
-export function resolvePrice(
-  values,
-  { quantity, origin, purchaseDate },
-  { defaults, findUsdRate },
-) {
-  const getCurrency = (amount) => amount?.currency ?? values.currency ?? amount?.headerCurrency;
-  const price = values.unitPrice ?? values.totalPrice;
-  const currency = getCurrency(price) ?? getCurrency(values.totalPrice) ?? defaults.currency;
-  if (!TRANSACTION_CURRENCIES.includes(currency)) {
-    return {
-      fields: {},
-      problem: { field: 'unitPrice', code: 'unsupportedCurrency', text: currency },
-    };
-  }
-  const totalFees = values.totalFees?.value ?? 0;
-  const feesCurrency = totalFees ? getCurrency(values.totalFees) : null;
-  if ((values.currency ?? currency) !== currency || (feesCurrency ?? currency) !== currency) {
-    return { fields: {}, problem: { field: 'unitPrice', code: 'currencyConflict' } };
+export function resolvePrice(values, fields, { defaults, findUsdRate }) {
+  const { quantity, origin, purchaseDate } = fields;
+  const { currency, errorCode } = resolveCurrency(values, fields, defaults);
+  const currencyProblem = errorCode && { field: 'unitPrice', code: errorCode, text: currency };
+  if (errorCode === 'unsupportedCurrency' || errorCode === 'currencyConflict') {
+    return { fields: {}, problem: currencyProblem };
   }
 
-  const isTotalComparable = (getCurrency(values.totalPrice) ?? currency) === currency;
+  const totalFees = values.totalFees?.value ?? 0;
   const { unitPrice, isConsistent } = reconcilePrices({
     unitPrice: values.unitPrice?.value ?? null,
-    totalPrice: (isTotalComparable ? values.totalPrice?.value : null) ?? null,
+    totalPrice: getComparableTotal(values, currency),
     totalFees,
     quantity,
   });
@@ -45,15 +36,35 @@ export function resolvePrice(
         FIXED_UNITS_PER_EUR[currency] ??
         resolveUsdRate(values, purchaseDate && findUsdRate(purchaseDate)),
     },
-    problem: isConsistent ? null : { field: 'unitPrice', code: 'totalMismatch' },
+    problem: isConsistent ? currencyProblem : { field: 'unitPrice', code: 'totalMismatch' },
   };
 }
 
-/** Catches a price such as "1.900" for a Krugerrand, whose thousands were read as decimals. */
-export function findMisreadPrice(values, { unitPrice, currencyUnitsPerEur, fineGoldGrams }) {
-  const isSuspect = !values.typeId && (values.unitPrice ?? values.totalPrice)?.mayBeThousands;
-  return isSuspect && unitPrice / currencyUnitsPerEur / fineGoldGrams < MIN_PLAUSIBLE_EUR_PER_GRAM
+/**
+ * Catches a silver coin with a gold coin's name, and "1.900" read as a decimal. There is no upper
+ * bound, because a rare coin can cost any amount. A gift may carry its donor's much older cost.
+ */
+export function findMisreadPrice(values, fields) {
+  const { origin, unitPrice, currencyUnitsPerEur, fineGoldGrams, purchaseDate } = fields;
+  const ratio = calculateGoldValueRatio(
+    unitPrice / currencyUnitsPerEur,
+    fineGoldGrams,
+    purchaseDate,
+  );
+  return !values.typeId && origin === 'purchase' && ratio < MIN_GOLD_VALUE_RATIO
     ? { field: 'unitPrice', code: 'priceTooLow' }
+    : null;
+}
+
+/** Returns the total price, or null if it is a conversion of the unit price to another currency. */
+function getComparableTotal(values, currency) {
+  const { unitPrice, totalPrice } = values;
+  if (!totalPrice) {
+    return null;
+  }
+  const priceCurrency = findStatedCurrency(unitPrice ?? totalPrice, values) ?? currency;
+  return (findStatedCurrency(totalPrice, values) ?? priceCurrency) === priceCurrency
+    ? totalPrice.value
     : null;
 }
 

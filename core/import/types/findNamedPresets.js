@@ -5,6 +5,7 @@ import { COUNTRIES } from './vocabulary.js';
 
 /** Looser names than a preset's own, which rank below them. */
 const EXTRA_ALIASES = {
+  sovereign: ['sovereign 1 pound'],
   marengo_fr: ['20 franchi', 'marengo 20 franchi'],
   lire_100_1931: ['100 lire'],
   maple_1oz: ['maple 50 dollari'],
@@ -12,7 +13,6 @@ const EXTRA_ALIASES = {
   buffalo_1oz: ['buffalo 50 dollari'],
   philharmonic_1oz: ['filarmonica 100 euro'],
   kangaroo_1oz: ['canguro 100 dollari'],
-
   mx_50_pesos: ['50 pesos'],
   us_20_dollars: ['20 dollari', 'gaudens'],
 };

@@ -7,12 +7,16 @@ const KARAT_PATTERN = new RegExp(`^(${KARAT_SOURCE})$`);
 const FINENESS_PATTERN =
   /^(0?[.,])?(333|375|585|750|900|916[67]?|917|986|995|9999?)([.,]\d\d?)?(\/1000)?$/;
 const YEAR_PATTERN = /^(1[789]|20)\d\d(\/\d+)?$/;
+const PLURAL_PATTERN =
+  /\b(sterline|marenghi|lingotti|lingottini|sovereigns|krugerrands|eagles|bars)\b/;
+const FACE_VALUE_PATTERN = /^(\d\d?|100)$/;
 const ROUND_THOUSANDS_PATTERN = /^1[.,]000$/;
 
 /**
  * Splits an item's name into what identifies its type. Each number is null if the name lacks it.
  *
  *   words         canonical words; a face value is one word, such as '20 franc'
+ *   isPlural      "Sterline"
  *   weightGrams   "10 g", "gr. 10", "1/2 oz"
  *   sizeRatio     "mezza", "1/4", "double"
  *   purity        "18 kt", "750"
@@ -20,7 +24,8 @@ const ROUND_THOUSANDS_PATTERN = /^1[.,]000$/;
  *   pieceCount    "3 sterline", "Krugerrand x 2"
  */
 export function parseItemName(name) {
-  const tokens = tokenizeName(normalizeCell(name));
+  const text = normalizeCell(name);
+  const tokens = tokenizeName(text);
   const facts = { weightGrams: null, sizeRatio: null, purity: null, year: null, pieceCount: null };
   const words = new Set();
   tokens.forEach((token, index) => {
@@ -28,6 +33,8 @@ export function parseItemName(name) {
       words.add(token);
     } else if (DENOMINATIONS.has(tokens[index + 1]) && !YEAR_PATTERN.test(token)) {
       words.add(`${token} ${tokens[index + 1]}`);
+    } else if (followsDenomination(tokens, index)) {
+      words.add(`${token} ${tokens[index - 1]}`);
     } else {
       const [key, value] = interpretNumber(tokens, index);
       if (key) {
@@ -40,7 +47,7 @@ export function parseItemName(name) {
     const bareUnit = ['oz', 'kg'].find((unit) => words.has(unit));
     facts.weightGrams = GRAMS_PER_UNIT[bareUnit] ?? null;
   }
-  return { words, ...facts };
+  return { words, isPlural: PLURAL_PATTERN.test(text), ...facts };
 }
 
 export function isFaceValue(word) {
@@ -49,6 +56,16 @@ export function isFaceValue(word) {
 
 function isNumberToken(token = '') {
   return token !== '' && token < 'a';
+}
+
+/** Tests for the 20 of "Lire 20", as opposed to the 6 of "20 lire 6 g". */
+function followsDenomination(tokens, index) {
+  return (
+    DENOMINATIONS.has(tokens[index - 1]) &&
+    FACE_VALUE_PATTERN.test(tokens[index]) &&
+    !FACE_VALUE_PATTERN.test(tokens[index - 2]) &&
+    interpretNumber(tokens, index).length === 0
+  );
 }
 
 function parseNumberToken(token) {

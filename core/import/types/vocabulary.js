@@ -93,7 +93,10 @@ export const COUNTRIES =
   'italy france belgium switzerland austria germany netherlands mexico chile usa abroad'.split(' ');
 
 export const COUNTABLE_WORDS = new Set(
-  'sovereign marengo napoleone krugerrand maple eagle philharmonic bar coin 1/2'.split(' '),
+  (
+    'sovereign marengo napoleone vreneli krugerrand maple eagle philharmonic buffalo kangaroo ' +
+    'britannia panda bar coin 1/2'
+  ).split(' '),
 );
 
 const TOKEN_PATTERN = /[a-z]+|\d+\/\d+|\B\.\d+|\d+(?:[.,]\d+)?/g;
@@ -110,7 +113,8 @@ export function tokenizeName(text) {
 const FACE_VALUE_REPLACEMENTS = [
   [/\$ ?(\d{1,3}(?:[.,]\d+)?)\b|(\d+) ?\$/, '$1$2 dollar'],
   [/£ ?(\d+)/, '$1 pound'],
-  [/(marengh?[oi] da \d+)$/, '$1 franc'],
+  [/(marengh?[oi] da \d+|vreneli (da )?[12]0)$/, '$1 franc'],
+  [/^(\d+) ?l\b|^l\.? ?(\d+)/, '$1$2 lire'],
   [/double eagles?|doppia aquila/, '20 dollar usa'],
   [/half eagles?/, '5 dollar usa'],
   [/quarter eagles?/, '2.5 dollar usa'],

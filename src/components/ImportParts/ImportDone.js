@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../hooks/useDevice.js';
-import { useRouteAccess } from '../../hooks/useRouteAccess.js';
+import { useOpenItemList } from '../../hooks/useOpenItemList.js';
 import { Banner } from '../Banner/Banner.js';
 import { Button } from '../Button/Button.js';
 import { EmptyState } from '../EmptyState/EmptyState.js';
@@ -10,14 +10,11 @@ import { Screen } from '../Screen/Screen.js';
 /** The screen after an import. `submission` comes from useImportSubmission. */
 export function ImportDone({ submission: { batch, undo }, children }) {
   const { t } = useTranslation();
-  const { openRoute } = useRouteAccess();
+  const openItemList = useOpenItemList();
   const isOnline = useIsOnline();
   const footer = (
     <>
-      <Button
-        label={t('imports.done.seeItems')}
-        onPress={() => openRoute('Main', { tab: 'items' })}
-      />
+      <Button label={t('imports.done.seeItems')} onPress={openItemList} />
       <Button
         variant="secondary"
         label={t('imports.undo.action')}

@@ -7,7 +7,7 @@ import { Column } from '../Layout/Layout.js';
 import { Touchable } from '../Touchable/Touchable.js';
 import { styles } from './styles.js';
 
-/** Shows how a valid row was read: its matched type, weight, date and cost.  */
+/** Shows how a valid row was read: its matched type, weight, date and cost. */
 export function RowSummary({ fields, onPress, children }) {
   const { t } = useTranslation();
   const { language, formatAmount, formatDate, formatGrams, formatNumber } = useFormatters();
@@ -23,7 +23,10 @@ export function RowSummary({ fields, onPress, children }) {
         <AppText variant="caption" color="textMuted">
           {[
             typeName !== fields.name && typeName,
-            t('imports.fineWeight', { weight: formatGrams(fields.fineGoldGrams, 3) }),
+            t('imports.fineWeight', {
+              count: fields.quantity,
+              weight: formatGrams(fields.fineGoldGrams, 3),
+            }),
           ]
             .filter(Boolean)
             .join(' · ')}

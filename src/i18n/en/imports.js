@@ -1,7 +1,8 @@
 export const messages = {
   imports: {
     customType: 'Custom item',
-    fineWeight: '{{weight}} fine',
+    fineWeight_one: '{{weight}} fine',
+    fineWeight_other: '{{weight}} fine each',
     noCost: 'No known cost',
     totals: { pieces: 'Pieces', fineGold: 'Fine gold', paid: 'Total paid' },
     fields: {
@@ -42,7 +43,9 @@ export const messages = {
       unsupportedCurrency: '“{{text}}” is not euros, US dollars or lire.',
       currencyConflict: 'The amounts are in different currencies.',
       exchangeRateRequired: 'There is no dollar exchange rate for that date.',
-      priceTooLow: 'The price is too low for this much gold. Check the number format.',
+      priceTooLow: 'The price is too low for this much gold. Is it silver, or a misread number?',
+      mayBeLire:
+        'The price looks like lire. If all the old ones are, go back and set Currency to lire.',
       totalMismatch: 'Price × quantity doesn’t give the total.',
       otherMetal: 'This is not gold. Zecchino tracks gold only.',
       otherMetalSection: 'It is listed under “{{text}}”. Zecchino tracks gold only.',
@@ -61,6 +64,8 @@ export const messages = {
       other: 'Check the details',
       otherMetal: 'It is gold',
       otherMetalSection: 'It is gold',
+      priceTooLow: 'Check the price',
+      mayBeLire: 'Confirm the currency',
       barSizeMissing: 'Choose the bar',
       typeId: 'Choose the coin',
       purchaseDate: 'Choose a date',

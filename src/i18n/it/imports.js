@@ -1,7 +1,8 @@
 export const messages = {
   imports: {
     customType: 'Personalizzato',
-    fineWeight: '{{weight}} fini',
+    fineWeight_one: '{{weight}} di fino',
+    fineWeight_other: '{{weight}} di fino cad.',
     noCost: 'Costo non noto',
     totals: { pieces: 'Pezzi', fineGold: 'Oro fino', paid: 'Totale pagato' },
     fields: {
@@ -42,7 +43,9 @@ export const messages = {
       unsupportedCurrency: '“{{text}}” non indica euro, dollari USA o lire.',
       currencyConflict: 'Gli importi sono in valute diverse.',
       exchangeRateRequired: 'Manca il cambio del dollaro per quella data.',
-      priceTooLow: 'Il prezzo è troppo basso per questo oro. Controlla il formato dei numeri.',
+      priceTooLow: 'Il prezzo è troppo basso per tanto oro. È argento, o un numero letto male?',
+      mayBeLire:
+        'Il prezzo sembra in lire. Se vale per tutti i vecchi acquisti, torna indietro e scegli le lire in Valuta.',
       totalMismatch: 'Prezzo × quantità non dà il totale.',
       otherMetal: 'Non è oro. Zecchino segue solo l’oro.',
       otherMetalSection: 'Si trova sotto “{{text}}”. Zecchino segue solo l’oro.',
@@ -61,6 +64,8 @@ export const messages = {
       other: 'Controlla i dati',
       otherMetal: 'È d’oro',
       otherMetalSection: 'È d’oro',
+      priceTooLow: 'Controlla il prezzo',
+      mayBeLire: 'Conferma la valuta',
       barSizeMissing: 'Scegli il lingotto',
       typeId: 'Scegli la moneta',
       purchaseDate: 'Scegli una data',
@@ -184,7 +189,7 @@ export const messages = {
     sources: { spreadsheet: 'Foglio di calcolo', invoice_ai: 'Fattura scansionata' },
     summary_one: '1 oggetto · {{date}}',
     summary_other: '{{count, number}} oggetti · {{date}}',
-    statuses: { imported: 'Fatta', pending: 'In coda', undone: 'Annullata' },
+    statuses: { imported: 'Conclusa', pending: 'In coda', undone: 'Annullata' },
     confirmTitle: 'Annullare l’importazione?',
     confirmMessage:
       'I suoi oggetti vengono rimossi, anche se li hai modificati. Quelli con vendite restano.',
@@ -198,12 +203,12 @@ export const messages = {
       title: 'Fai leggere la fattura all’IA',
       message: 'Scatta una foto: monete, prezzi e data si compilano da soli.',
       sent: {
-        title: 'La foto è inviata a un’IA',
+        title: 'La foto viene inviata a un’IA',
         subtitle: 'Con tutto ciò che vi è stampato. Puoi prima coprire nome e indirizzo.',
       },
       notKept: {
-        title: 'Non viene conservata',
-        subtitle: 'Il lettore non salva nulla e nulla è usato per l’addestramento.',
+        title: 'Non ne resta copia',
+        subtitle: 'Non viene salvata né usata per addestrare l’IA.',
       },
       reviewed: {
         title: 'L’ultima parola è tua',
@@ -221,9 +226,9 @@ export const messages = {
       offline: 'Sei offline. Per leggere una fattura serve la connessione.',
     },
     denied: {
-      title: 'Fotocamera non consentita',
+      title: 'Fotocamera non autorizzata',
       message:
-        'Scegli una foto della fattura dalla galleria, o consenti la fotocamera nelle impostazioni del telefono.',
+        'Scegli una foto della fattura dalla galleria, o autorizza la fotocamera nelle impostazioni del telefono.',
       openSettings: 'Apri le impostazioni',
     },
     failed: {

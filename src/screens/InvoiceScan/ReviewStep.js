@@ -11,7 +11,7 @@ import { ListRow } from '../../components/ListRow/ListRow.js';
 import { ValueRow } from '../../components/ListRow/ValueRow.js';
 import { Screen } from '../../components/Screen/Screen.js';
 import { SectionTitle } from '../../components/SectionTitle/SectionTitle.js';
-import { Toggle } from '../../components/Toggle/Toggle.js';
+import { ToggleRow } from '../../components/Toggle/ToggleRow.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useInvoiceReview } from '../../hooks/useInvoiceScan.js';
@@ -45,16 +45,11 @@ export function ReviewStep({ scan }) {
         </AppText>
       )}
       <ListCard>
-        <ListRow
+        <ToggleRow
           title={t('invoiceScan.review.keepPhoto')}
           subtitle={t('invoiceScan.review.keepPhotoHint')}
-          trailing={
-            <Toggle
-              label={t('invoiceScan.review.keepPhoto')}
-              value={review.keepsPhoto}
-              onChange={review.setKeepsPhoto}
-            />
-          }
+          value={review.keepsPhoto}
+          onChange={review.setKeepsPhoto}
         />
       </ListCard>
     </Screen>

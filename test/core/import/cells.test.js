@@ -86,12 +86,13 @@ const purchaseArbitrary = fc.record({
 });
 
 describe.each(['it-IT', 'en-GB', 'en-US'])('a sheet written in %s', (locale) => {
+  /** The rows are gifts in euros, for which any amount is plausible. */
   function writeLines(purchases, { dateStyle, ...numberOptions }) {
     const numberFormat = new Intl.NumberFormat(locale, { currency: 'EUR', ...numberOptions });
     const dateFormat = new Intl.DateTimeFormat(locale, { dateStyle, timeZone: 'UTC' });
     const writeLine = ({ costCents, purchaseDate }) =>
-      `Sovereign;${dateFormat.format(new Date(purchaseDate))};${numberFormat.format(costCents / 100)}`;
-    return ['Type;Date;Price', ...purchases.map(writeLine)];
+      `Sovereign;${dateFormat.format(new Date(purchaseDate))};${numberFormat.format(costCents / 100)};EUR;gift`;
+    return ['Type;Date;Price;Currency;Origin', ...purchases.map(writeLine)];
   }
 
   const purchasesArbitrary = fc.array(purchaseArbitrary, { minLength: 1, maxLength: 5 });

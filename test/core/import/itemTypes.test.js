@@ -4,7 +4,7 @@ import { previewLines } from '../../support/spreadsheets.js';
 async function readItem(name, { weight = '', purity = '', quantity = 1 } = {}) {
   const { items, problems } = await previewLines([
     'Descrizione;Quantità;Peso (g);Purezza;Data;Prezzo',
-    `${name};${quantity};${weight};${purity};14/03/2024;500`,
+    `${name};${quantity};${weight};${purity};14/03/2024;50000`,
   ]);
   return items[0] ?? problems[0];
 }
@@ -42,6 +42,11 @@ test.each([
   ['Maple Leaf 50 dollari', 'maple_1oz'],
   ['Krugerrand 1/10th oz', 'krugerrand_tenth'],
   ['Dieci franchi Vreneli', 'francs_10'],
+  ['Vreneli 10', 'francs_10'],
+  ['Pesos 20 messicano', 'mx_20_pesos'],
+  ['Ducati 4', 'at_4_ducats'],
+  ['20 L. Umberto I', 'marengo_it'],
+  ['Lingotto 10 g UBS AG', 'bar_10g'],
   ['Panda 2019', 'panda_30g'],
   ['Lingotto oro 999,9 gr. 50', 'bar_50g'],
   ['Lingotto PAMP 20g 999.9', 'bar_20g'],

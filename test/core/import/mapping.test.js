@@ -21,6 +21,13 @@ test.each([
   ['Peso totale', '7,98', 'totalGrossWeightGrams'],
   ['Acquistato da', 'Banco Rossi', 'seller'],
   ['Venduto da', 'Banco Rossi', 'seller'],
+  ['Quante', '3', 'quantity'],
+  ['Valore', '500', 'unitPrice'],
+  ['Valore dichiarato', '500', 'unitPrice'],
+  ['Taglio', '1/2', 'type'],
+  ['Valore facciale', '10 franchi', 'type'],
+  ['Prezzo oro', '64', null],
+  ['Gold price', '2000', null],
   ['Valore attuale', '800', null],
   ['Prezzo al grammo', '55', null],
   ['Quotazione €/g', '55', null],
@@ -31,6 +38,15 @@ test.each([
   const fields = await suggestFields([`Moneta;Data;${header}`, `Sterlina;14/03/2024;${cell}`]);
 
   expect(fields[2]).toBe(field);
+});
+
+test('a value column is ignored beside a price column', async () => {
+  const fields = await suggestFields([
+    'Moneta;Data;Valore unitario;Prezzo pagato',
+    'Sterlina;14/03/2024;850;500',
+  ]);
+
+  expect(fields.slice(2)).toEqual([null, 'unitPrice']);
 });
 
 test('a column of row numbers is not a quantity', async () => {

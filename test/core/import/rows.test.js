@@ -64,6 +64,22 @@ describe('prices', () => {
     expect(items.map(({ costCents }) => costCents)).toEqual([7747, 50_000]);
   });
 
+  test('"cad." after a unit price is not a currency', async () => {
+    expect((await previewLines([HEADER, `${ROW} cad.`])).items).toMatchObject([{ unitPrice: 500 }]);
+  });
+
+  test('"gratis" in a fee column is no fee', async () => {
+    const { items } = await previewLines([`${HEADER};Spedizione`, `${ROW};gratis`]);
+
+    expect(items).toMatchObject([{ totalFees: 0 }]);
+  });
+
+  test('"?" for the price of an inheritance is an unknown cost', async () => {
+    const { items } = await previewLines([`${HEADER};Origine`, 'Sterlina;1;14/03/2024;?;eredità']);
+
+    expect(items).toMatchObject([{ unitPrice: null }]);
+  });
+
   test('"regalo" in place of a price is a gift with no known cost', async () => {
     const { items } = await previewLines([HEADER, 'Sterlina;1;14/03/2024;regalo della nonna']);
 
@@ -83,6 +99,9 @@ test.each([
   ['soldRow', `${HEADER};Data vendita`, `${ROW};20/05/2025`],
   ['soldRow', `${HEADER};Operazione`, `${ROW};Vendita`],
   ['soldRow', `${HEADER};Stato`, `${ROW};venduta`],
+  ['soldRow', `${HEADER};Note`, `${ROW};venduta il 20/05/2025`],
+  ['soldRow', HEADER, 'Sterlina (VENDUTA);2;14/03/2024;500'],
+  ['required', 'Moneta;Data;Totale', 'Coppia di sterline;14/03/2024;1000'],
   ['futureDate', HEADER, 'Sterlina;2;14/03/2034;500'],
   ['required', HEADER, 'Sterlina;;14/03/2024;500'],
   ['required', HEADER, 'Sterlina;2;14/03/2024;'],
@@ -106,6 +125,12 @@ test.each([
   expect((await previewLines([HEADER, ROW, row])).skippedRows).toMatchObject([
     { rowNumber: 3, reason },
   ]);
+});
+
+test('a note that says who sold the coin does not mark it as sold', async () => {
+  const { rows } = await previewLines([`${HEADER};Note`, `${ROW};venduta da Banco Rossi`]);
+
+  expect(rows[0].status).toBe('valid');
 });
 
 test('a row of very long cells is invalid', async () => {
