@@ -66,7 +66,13 @@ export function createItemBuilder({ defaults, today, dailyRows }) {
 
   return function buildItem(values, cellProblems = []) {
     const description = [values.name, values.type, values.metal].filter(Boolean).join(' ; ');
-    const count = resolveQuantity(values, values.typeId ? {} : describeName(description), defaults);
+    // A row named "Sterline" is not one piece, though a row in that category can be.
+    const { isPlural } = describeName(values.name ?? description);
+    const count = resolveQuantity(
+      values,
+      values.typeId ? {} : describeName(description),
+      isPlural ? null : defaults.quantity,
+    );
     const type = resolveType(values, description, count.quantity);
     const fields = {
       ...ITEM_FIELD_DEFAULTS,
@@ -130,12 +136,9 @@ function getMeasures(values, quantity) {
   };
 }
 
-/**
- * A count in the name ("3 sterline") replaces a missing quantity, and must not contradict one.
- * A plural without a count ("Sterline") never defaults to one piece.
- */
-function resolveQuantity(values, { pieceCount, isPlural, words }, defaults) {
-  const quantity = values.quantity ?? pieceCount ?? (isPlural ? null : defaults.quantity);
+/** A count in the name ("3 sterline") replaces a missing quantity, and must not contradict one. */
+function resolveQuantity(values, { pieceCount, words }, defaultQuantity) {
+  const quantity = values.quantity ?? pieceCount ?? defaultQuantity;
   if (!pieceCount || values.quantity === pieceCount) {
     return { quantity, problem: null };
   }

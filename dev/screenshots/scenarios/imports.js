@@ -65,7 +65,11 @@ const AMBIGUOUS_CSV = buildSheetScenario(
 );
 const LARGE_CSV = buildSheetScenario(
   'oro.csv',
-  encodeLines([HEADER, ...Array(80_000).fill(ROWS[0])].map((cells) => cells.join(';'))),
+  encodeLines(['Moneta;Data;Prezzo', ...Array(300_000).fill('Sterlina;14/03/2020;392')]),
+);
+const IMPLAUSIBLE_CSV = buildSheetScenario(
+  'oro.csv',
+  encodeLines(['Moneta;Data;Prezzo', 'Sterlina;14/03/1996;150.000', 'Britannia;15/01/2021;28']),
 );
 const HISTORY = {
   route: { name: 'ImportHistory' },
@@ -125,6 +129,12 @@ export const SCREENSHOTS = [
     ),
   },
   { name: 'preview-invalid', scenario: WORKBOOK, interact: createTabInteraction('invalid', 2) },
+  {
+    name: 'preview-implausible',
+    scenario: IMPLAUSIBLE_CSV,
+    interact: createTabInteraction('invalid', 2),
+  },
+  { name: 'preview-empty', scenario: IMPLAUSIBLE_CSV, interact: createTabInteraction('valid', 0) },
   { name: 'preview-valid', scenario: WORKBOOK, interact: createTabInteraction('valid', 4) },
   { name: 'preview-skipped', scenario: WORKBOOK, interact: createTabInteraction('skipped', 2) },
   {
@@ -144,7 +154,7 @@ export const SCREENSHOTS = [
   {
     name: 'history-undo',
     scenario: HISTORY,
-    interact: createInteraction(['imports.undo.action'], 'importHistory.confirmTitle'),
+    interact: createInteraction(['importHistory.undo'], 'importHistory.confirmTitle'),
   },
   { name: 'history-empty', scenario: { route: HISTORY.route } },
   { name: 'history-loading', scenario: { route: HISTORY.route, isSyncPending: true } },

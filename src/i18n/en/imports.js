@@ -44,8 +44,7 @@ export const messages = {
       currencyConflict: 'The amounts are in different currencies.',
       exchangeRateRequired: 'There is no dollar exchange rate for that date.',
       priceTooLow: 'The price is too low for this much gold. Is it silver, or a misread number?',
-      mayBeLire:
-        'The price looks like lire. If all the old ones are, go back and set Currency to lire.',
+      mayBeLire: 'The price looks like lire. For all such rows, go back and set Currency to lire.',
       totalMismatch: 'Price × quantity doesn’t give the total.',
       otherMetal: 'This is not gold. Zecchino tracks gold only.',
       otherMetalSection: 'It is listed under “{{text}}”. Zecchino tracks gold only.',
@@ -190,6 +189,7 @@ export const messages = {
     summary_one: '1 item · {{date}}',
     summary_other: '{{count, number}} items · {{date}}',
     statuses: { imported: 'Imported', pending: 'Not synced', undone: 'Undone' },
+    undo: 'Undo import',
     confirmTitle: 'Undo this import?',
     confirmMessage: 'Its items are removed, even if you edited them. Items with sales are kept.',
     keep: 'Keep the items',

@@ -1,8 +1,8 @@
 export const messages = {
   imports: {
     customType: 'Personalizzato',
-    fineWeight_one: '{{weight}} di fino',
-    fineWeight_other: '{{weight}} di fino cad.',
+    fineWeight_one: '{{weight}} fini',
+    fineWeight_other: '{{weight}} fini cad.',
     noCost: 'Costo non noto',
     totals: { pieces: 'Pezzi', fineGold: 'Oro fino', paid: 'Totale pagato' },
     fields: {
@@ -44,8 +44,7 @@ export const messages = {
       currencyConflict: 'Gli importi sono in valute diverse.',
       exchangeRateRequired: 'Manca il cambio del dollaro per quella data.',
       priceTooLow: 'Il prezzo è troppo basso per tanto oro. È argento, o un numero letto male?',
-      mayBeLire:
-        'Il prezzo sembra in lire. Se vale per tutti i vecchi acquisti, torna indietro e scegli le lire in Valuta.',
+      mayBeLire: 'Il prezzo sembra in lire. Per più righe, torna indietro e cambia la Valuta.',
       totalMismatch: 'Prezzo × quantità non dà il totale.',
       otherMetal: 'Non è oro. Zecchino segue solo l’oro.',
       otherMetalSection: 'Si trova sotto “{{text}}”. Zecchino segue solo l’oro.',
@@ -75,7 +74,7 @@ export const messages = {
       currencyUnitsPerEur: 'Inserisci il cambio',
     },
     done: {
-      screenTitle: 'Importazione conclusa',
+      screenTitle: 'Importazione',
       title_one: '1 oggetto aggiunto',
       title_other: '{{count, number}} oggetti aggiunti',
       message: 'Puoi annullare anche più tardi, dallo Storico importazioni nelle Opzioni.',
@@ -190,6 +189,7 @@ export const messages = {
     summary_one: '1 oggetto · {{date}}',
     summary_other: '{{count, number}} oggetti · {{date}}',
     statuses: { imported: 'Conclusa', pending: 'In coda', undone: 'Annullata' },
+    undo: 'Annulla',
     confirmTitle: 'Annullare l’importazione?',
     confirmMessage:
       'I suoi oggetti vengono rimossi, anche se li hai modificati. Quelli con vendite restano.',

@@ -39,7 +39,7 @@ export function BatchCard({ batch, onUndo }) {
           <Badge label={t(`importHistory.statuses.${status}`)} {...STATUS_BADGES[status]} />
           {!batch.undone && (
             <TextButton
-              label={t('imports.undo.action')}
+              label={t('importHistory.undo')}
               color="loss"
               onPress={onUndo}
               style={styles.undoButton}

@@ -128,3 +128,12 @@ test('a count in the name is the quantity when the sheet has no such column', as
 
   expect(items).toMatchObject([{ quantity: 10, unitPrice: 400 }]);
 });
+
+test('a row in a plural category is one piece when the sheet has no quantity column', async () => {
+  const { items } = await previewLines([
+    'Categoria;Nome;Data;Prezzo',
+    'Sterline;Sterlina 1974;14/03/2024;500',
+  ]);
+
+  expect(items).toMatchObject([{ quantity: 1 }]);
+});
