@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { ScreenStatusBar } from '../../components/Screen/ScreenStatusBar.js';
 import { useBackHandler } from '../../hooks/useBackHandler.js';
@@ -11,6 +11,12 @@ import { ToolsScreen } from '../Tools/ToolsScreen.js';
 import { AddSheet } from './AddSheet.js';
 import { BottomBar } from './BottomBar.js';
 import { useStyles } from './styles.js';
+
+// MainScreen renders on every navigation; its tabs do not need to.
+const DashboardTab = memo(DashboardScreen);
+const ItemsTab = memo(ItemsScreen);
+const ToolsTab = memo(ToolsScreen);
+const SettingsTab = memo(SettingsScreen);
 
 /** Route params: `tab`, and `itemList`, which useOpenItemList sets. */
 export function MainScreen({ navigation, route }) {
@@ -29,20 +35,20 @@ export function MainScreen({ navigation, route }) {
       <ScreenStatusBar isOnHero={activeTab === 'dashboard'} />
       <View style={styles.container}>
         <TabPanel isActive={activeTab === 'dashboard'}>
-          <DashboardScreen />
+          <DashboardTab />
         </TabPanel>
         <TabPanel isActive={activeTab === 'items'}>
-          <ItemsScreen
+          <ItemsTab
             key={itemList?.key}
             initialFilters={itemList?.filters}
             isActive={isFocused && activeTab === 'items'}
           />
         </TabPanel>
         <TabPanel isActive={activeTab === 'tools'}>
-          <ToolsScreen />
+          <ToolsTab />
         </TabPanel>
         <TabPanel isActive={activeTab === 'settings'}>
-          <SettingsScreen />
+          <SettingsTab />
         </TabPanel>
       </View>
       <BottomBar activeTab={activeTab} onSelectTab={selectTab} onAdd={addSheet.open} />
