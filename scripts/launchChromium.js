@@ -11,7 +11,7 @@ function findExecutablePath() {
   return process.env.CHROMIUM_PATH ?? candidatePaths.find((candidate) => existsSync(candidate));
 }
 
-export function launchChromium() {
+export function launchChromium(extraArguments = []) {
   const executablePath = findExecutablePath();
   if (!executablePath) {
     throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
@@ -19,6 +19,6 @@ export function launchChromium() {
   // Skia draws through WebGL, which a machine without a GPU provides only with SwiftShader.
   return chromium.launch({
     executablePath,
-    args: ['--enable-unsafe-swiftshader', '--disable-quic'],
+    args: ['--enable-unsafe-swiftshader', '--disable-quic', ...extraArguments],
   });
 }

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { flushSync } from 'react-dom';
 import { App } from '../../src/App.js';
 import { navigationRef } from '../../src/navigation/navigationRef.js';
+import { refreshPrices } from '../../src/services/prices/priceRefresh.js';
 import { NOW_MS } from '../../test/support/builders.js';
 import { createScenarioServices, isScenarioLoaded } from '../../test/support/scenario.js';
 import { createPreviewPlatform } from './platform/createPreviewPlatform.js';
@@ -18,11 +19,12 @@ async function waitUntil(isSatisfied) {
   }
 }
 
-/** Exposes `window.loadScenario(scenario)`, which restarts the app in that state, and `window.services`. */
+/** Exposes `window.loadScenario(scenario)`, which restarts the app in that state, to browser scripts. */
 export function ScenarioHost() {
   const [services, setServices] = useState(null);
 
   useEffect(() => {
+    Object.assign(window, { navigationRef, refreshPrices });
     window.loadScenario = async (scenario) => {
       flushSync(() => setServices(null));
       const platform = createPreviewPlatform({ nowMs: NOW_MS, ...scenario });

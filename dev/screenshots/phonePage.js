@@ -5,11 +5,11 @@ const BUNDLE_TIMEOUT_MS = 900_000;
 const ACTION_TIMEOUT_MS = 45_000;
 
 /** Opens the preview at a phone's size and safe areas. `errorMessages` collects its errors. */
-export async function openPhonePage(browser, urlPath) {
+export async function openPhonePage(browser, urlPath, { locale = 'en-GB' } = {}) {
   const page = await browser.newPage({
     viewport: { width: 390, height: 844 },
     deviceScaleFactor: 2,
-    locale: 'en-GB',
+    locale,
     timezoneId: 'Europe/Rome',
   });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);

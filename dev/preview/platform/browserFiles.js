@@ -4,12 +4,16 @@ async function pickBrowserFile(fileSystem, mimeTypes) {
   const input = Object.assign(document.createElement('input'), {
     type: 'file',
     accept: mimeTypes.join(),
+    hidden: true,
   });
+  // A detached input can be garbage-collected while its dialog is open.
+  document.body.append(input);
   const file = await new Promise((resolve) => {
     input.onchange = () => resolve(input.files[0]);
     input.oncancel = () => resolve(null);
     input.click();
   });
+  input.remove();
   if (!file) {
     return null;
   }

@@ -25,6 +25,11 @@
       textarea {
         outline: none;
       }
+      /* A phone keeps a covered screen laid out. At zero height a virtualized list mounts every row. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
