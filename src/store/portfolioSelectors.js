@@ -6,6 +6,29 @@ import { selectPendingMutations } from './mutationsSlice.js';
 import { selectGoldEurPerGram } from './priceSelectors.js';
 import { selectIsPortfolioLoaded } from './replicaSlice.js';
 
+function listUndeletedRecords(recordsById) {
+  return Object.values(recordsById).filter((record) => !record.deletedAt);
+}
+
+function hasSameContent(left, right) {
+  return (
+    left === right ||
+    Object.keys({ ...left, ...right }).every(
+      (key) => key === 'syncedAt' || left[key] === right[key],
+    )
+  );
+}
+
+// The server's confirmation of an edit changes only `syncedAt`. Keeping the previous list then
+// spares every total, chart and sort a second and third calculation.
+const RECORD_LIST_OPTIONS = {
+  memoizeOptions: {
+    resultEqualityCheck: (left, right) =>
+      left.length === right.length &&
+      left.every((record, index) => hasSameContent(record, right[index])),
+  },
+};
+
 /** The replica with the pending mutations applied. Screens read nothing else. */
 export const selectRecords = createSelector(
   [
@@ -25,8 +48,10 @@ export const selectSettings = (state) => selectRecords(state).settings;
 export const selectItemsById = (state) => selectRecords(state).items;
 
 /** Every item that is not deleted, sold-out ones included. */
-export const selectItems = createSelector([selectItemsById], (itemsById) =>
-  Object.values(itemsById).filter((item) => !item.deletedAt),
+export const selectItems = createSelector(
+  [selectItemsById],
+  listUndeletedRecords,
+  RECORD_LIST_OPTIONS,
 );
 
 export const selectActiveItems = createSelector([selectItems], (items) =>
@@ -36,8 +61,10 @@ export const selectActiveItems = createSelector([selectItems], (items) =>
 export const selectActiveItemCount = (state) => selectActiveItems(state).length;
 
 /** Every sale that is not deleted. */
-export const selectSales = createSelector([(state) => selectRecords(state).sales], (salesById) =>
-  Object.values(salesById).filter((sale) => !sale.deletedAt),
+export const selectSales = createSelector(
+  [(state) => selectRecords(state).sales],
+  listUndeletedRecords,
+  RECORD_LIST_OPTIONS,
 );
 
 export function selectItem(state, itemId) {
