@@ -1,4 +1,4 @@
-export const ACCOUNT_SCHEMA_VERSION = 1;
+const ACCOUNT_SCHEMA_VERSION = 1;
 
 /** Builds the `users/{uid}` document. Only the server writes it. */
 export function createAccount({ id, email, createdAt, billingAccountToken }) {

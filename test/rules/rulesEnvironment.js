@@ -21,7 +21,7 @@ export function getOutcome(request) {
 
 // Each builder returns `{ [path]: data }`, so that spreading several of them makes a batch.
 
-export function buildRecordWrite(relativePath, data) {
+function buildRecordWrite(relativePath, data) {
   return { [`${ACCOUNT_PATH}/${relativePath}`]: { syncedAt: serverTimestamp(), ...data } };
 }
 

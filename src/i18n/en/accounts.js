@@ -279,6 +279,10 @@ export const messages = {
           title: 'Dealers',
           text: 'Addresses stated on dealers’ own sites. Check before you visit.',
         },
+        referencePrices: {
+          title: 'Past prices used to check imports',
+          text: 'World Bank (CC BY 4.0), with rates from the ECB and the Federal Reserve Board.',
+        },
         design: {
           title: 'Typeface and icons',
           text: 'Poppins, SIL Open Font License 1.1. Material Design Icons, Apache 2.0.',

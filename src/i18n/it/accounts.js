@@ -281,6 +281,10 @@ export const messages = {
           title: 'Rivenditori',
           text: 'Indirizzi indicati sui loro siti. Verifica prima di andare.',
         },
+        referencePrices: {
+          title: 'Prezzi storici per controllare le importazioni',
+          text: 'Banca Mondiale (CC BY 4.0), con i cambi di BCE e Federal Reserve Board.',
+        },
         design: {
           title: 'Carattere e icone',
           text: 'Poppins, SIL Open Font License 1.1. Material Design Icons, Apache 2.0.',
