@@ -14,6 +14,12 @@ test.each([
   expect(screen.getByText(expectedText)).toBeVisible();
 });
 
+test('About credits the source of the reference prices', async () => {
+  await renderApp({ route: { name: 'About' } });
+
+  expect(screen.getByText(/World Bank \(CC BY 4\.0\)/)).toBeVisible();
+});
+
 test('the contact row opens a mail to SUPPORT_EMAIL', async () => {
   const buildSettings = { SUPPORT_EMAIL: 'help@example.com' };
   const { links } = await renderApp({ route: { name: 'Privacy' }, buildSettings });

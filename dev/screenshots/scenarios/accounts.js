@@ -181,7 +181,7 @@ export const SCREENSHOTS = [
       await waitForText(t('accountDeletion.deleted.title'));
     },
   },
-  ...Object.entries({ Privacy: 1900, Terms: 1400, About: 1100 }).map(([routeName, height]) => ({
+  ...Object.entries({ Privacy: 2200, Terms: 1620, About: 1350 }).map(([routeName, height]) => ({
     name: routeName.toLowerCase(),
     scenario: buildSignedOutScenario(routeName, { buildSettings: BUILD_SETTINGS }),
     height,

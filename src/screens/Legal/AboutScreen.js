@@ -16,6 +16,7 @@ const ICONS_BY_CREDIT = {
   cityNames: 'city-variant-outline',
   coordinates: 'earth',
   dealers: 'storefront-outline',
+  referencePrices: 'chart-line',
   design: 'format-font',
 };
 
