@@ -67,7 +67,7 @@ export const messages = {
         'Your password has changed. To stay signed in, enter the 6-digit code we’re sending to {{email}}.',
     },
     codeLabel: '6-digit code',
-    validity: 'A code works for {{minutes}} minutes.',
+    validity: 'The code is valid for {{minutes}} minutes.',
     checking: 'Checking…',
     sending: 'Sending the code…',
     resend: 'Send a new code',
@@ -111,7 +111,7 @@ export const messages = {
         message: 'With two-step verification, a stolen password is not enough to see your gold.',
       },
       twoFactor: {
-        title: 'PIN and two-step are on',
+        title: 'Protected by PIN and code',
         message: 'Signing in takes your password and a code from your e-mail.',
       },
     },
@@ -120,7 +120,7 @@ export const messages = {
     offline: 'You are offline. These settings need a connection.',
     pin: {
       title: 'Change PIN',
-      subtitle: 'Locks after 2 minutes away',
+      subtitle: 'Locks 2 minutes after you leave',
       currentTitle: 'Enter your current PIN',
       newTitle: 'Choose a new PIN',
       changed: 'PIN changed',

@@ -50,7 +50,7 @@ export const messages = {
       action: 'Go to your items',
     },
     noMatch: {
-      title: 'No document matches',
+      title: 'No documents found',
       message: 'Try another word, year or type.',
       action: 'Show all documents',
     },
@@ -74,7 +74,7 @@ export const messages = {
       zoomIn: 'Zoom in',
       zoomOut: 'Zoom out',
       loadFailed: 'Couldn’t open the file',
-      keptOnDevice: 'It is safe on this phone and uploads by itself when it can.',
+      keptOnDevice: 'It is safe on this phone and will upload as soon as possible.',
       pdfTitle: 'PDF document',
       pdfMessage: 'It opens in your phone’s PDF reader.',
       openPdf: 'Open PDF',
@@ -105,7 +105,7 @@ export const messages = {
     export: 'Export PDF',
     fileName: 'zecchino-report-{{date}}.pdf',
     scope: {
-      all: 'The report lists everything you hold. To report on only some, select them in Items.',
+      all: 'The report lists everything you hold. To include only some, select them in the Items tab.',
       selected: 'The report lists only the items that you selected.',
     },
     soldItems_one: '1 selected item has been sold, so it is not in the report.',

@@ -87,7 +87,7 @@ export const messages = {
       quantity: 'Quantity',
       purchaseDate: 'Date',
       date: 'Date',
-      unitPrice: 'Price each',
+      unitPrice: 'Price for one',
       proceeds: 'Total received',
       totalFees: 'Fees',
       currency: 'Currency',
@@ -130,7 +130,7 @@ export const messages = {
     save: 'Save a backup',
     notEncrypted: 'The file has no password: keep it somewhere safe.',
     contents:
-      'A backup is one JSON file with your items, sales, alerts and settings. It is free on every plan, and restores into a new account too. Restoring past {{limit}} items needs Premium or its free trial.',
+      'A backup is one JSON file with your items, sales, alerts and settings. It is free on every plan, and restores into a new account too. Restoring more than {{limit}} items needs Premium or its free trial.',
     documents: {
       title: 'Save documents as ZIP',
       subtitle_zero: 'Photos and invoices are not in the backup',
@@ -139,7 +139,7 @@ export const messages = {
     },
     restore: {
       title: 'Restore from a backup',
-      subtitle: 'You see a preview first',
+      subtitle: 'You’ll see a preview first',
       rejectedTitle: 'Nothing was restored',
     },
     preview: {

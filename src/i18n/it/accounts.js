@@ -59,15 +59,16 @@ export const messages = {
     title: 'Verifica in due passaggi',
     heading: 'Inserisci il codice',
     messages: {
-      signIn: 'Per completare l’accesso, inserisci il codice di 6 cifre in arrivo a {{email}}.',
+      signIn:
+        'Per completare l’accesso, inserisci il codice di 6\u00a0cifre che inviamo a {{email}}.',
       enable:
-        'Per attivarla, inserisci il codice di 6 cifre in arrivo a {{email}}. Gli altri dispositivi verranno disconnessi.',
-      disable: 'Per disattivarla, inserisci il codice di 6 cifre in arrivo a {{email}}.',
+        'Per attivarla, inserisci il codice di 6\u00a0cifre che inviamo a {{email}}. Gli altri dispositivi verranno disconnessi.',
+      disable: 'Per disattivarla, inserisci il codice di 6\u00a0cifre che inviamo a {{email}}.',
       passwordChanged:
-        'La password è cambiata. Per continuare, inserisci il codice di 6 cifre in arrivo a {{email}}.',
+        'La password è cambiata. Per continuare, inserisci il codice di 6\u00a0cifre che inviamo a {{email}}.',
     },
     codeLabel: 'Codice di 6 cifre',
-    validity: 'Il codice vale {{minutes}} minuti.',
+    validity: 'Il codice è valido per {{minutes}} minuti.',
     checking: 'Verifica in corso…',
     sending: 'Invio del codice…',
     resend: 'Invia un nuovo codice',
@@ -98,7 +99,7 @@ export const messages = {
     forgotten: {
       title: 'PIN dimenticato?',
       message:
-        'Accedi con la password e scegli un nuovo PIN. Serve una connessione e non perdi nulla.',
+        'Accedi con la password e scegli un nuovo PIN. Serve una connessione. Non perderai nulla.',
       confirm: 'Accedi con la password',
       cancel: 'Torna al PIN',
     },
@@ -112,7 +113,7 @@ export const messages = {
           'Con la verifica in due passaggi, una password rubata non basta per vedere il tuo oro.',
       },
       twoFactor: {
-        title: 'PIN e verifica attivi',
+        title: 'Protetto da PIN e codice',
         message: 'Per accedere servono la password e un codice inviato per e-mail.',
       },
     },
@@ -129,7 +130,7 @@ export const messages = {
     biometrics: {
       subtitle: 'Il PIN funziona sempre',
       unavailableTitle: 'Impronta o volto',
-      unavailableSubtitle: 'Prima configurali nelle impostazioni del telefono',
+      unavailableSubtitle: 'Da attivare nelle impostazioni del telefono',
     },
     twoFactor: {
       subtitle: 'Un codice a ogni accesso',
@@ -167,7 +168,7 @@ export const messages = {
       title: 'Uscire da tutti i dispositivi?',
       message:
         'Ogni telefono, compreso questo, chiederà di nuovo la password. Quelli offline verranno disconnessi appena tornano in rete.',
-      confirm: 'Esci da tutti',
+      confirm: 'Disconnetti tutti',
     },
   },
   accountDeletion: {
@@ -246,7 +247,7 @@ export const messages = {
       },
       tax: {
         title: 'Il riepilogo fiscale è indicativo',
-        text: 'È calcolato sui dati che inserisci, con le ipotesi indicate accanto. Non è una dichiarazione dei redditi. Prima di presentarla, rivolgiti a un professionista.',
+        text: 'È calcolato sui dati che inserisci, secondo i criteri indicati. Non sostituisce la dichiarazione dei redditi: prima di presentarla, rivolgiti a un professionista.',
       },
       account: {
         title: 'Il tuo account',
@@ -254,7 +255,7 @@ export const messages = {
       },
       subscription: {
         title: 'Premium',
-        text: 'La prova di 7 giorni non richiede una carta e termina da sola. L’abbonamento è addebitato dallo store del telefono e si rinnova finché non lo disdici lì; i rimborsi seguono le regole dello store. Finito Premium, puoi sempre vedere e modificare i tuoi oggetti e salvarne un backup.',
+        text: 'La prova di 7 giorni non richiede una carta e termina da sola. L’abbonamento è addebitato dallo store del telefono e si rinnova finché non lo disdici lì; i rimborsi seguono le regole dello store. Alla scadenza di Premium puoi ancora vedere e modificare i tuoi oggetti e salvarne un backup.',
       },
       availability: {
         title: 'Disponibilità',

@@ -91,10 +91,11 @@ export const messages = {
     deletion: {
       action: 'Elimina il file',
       title: 'Eliminare questo file?',
-      message_zero: 'Viene eliminato da tutti i tuoi telefoni. Non si può annullare.',
-      message_one: 'Viene tolto dal suo oggetto e da tutti i tuoi telefoni. Non si può annullare.',
+      message_zero: 'Verrà eliminato da tutti i tuoi telefoni. Non potrai recuperarlo.',
+      message_one:
+        'Verrà rimosso dall’oggetto collegato e da tutti i tuoi telefoni. Non potrai recuperarlo.',
       message_other:
-        'Viene tolto da {{count}} oggetti e da tutti i tuoi telefoni. Non si può annullare.',
+        'Verrà rimosso da {{count}} oggetti e da tutti i tuoi telefoni. Non potrai recuperarlo.',
       done: 'File eliminato',
       goneMessage: 'Questo file non è più tra i tuoi documenti.',
     },
@@ -105,7 +106,7 @@ export const messages = {
     export: 'Esporta il PDF',
     fileName: 'zecchino-report-{{date}}.pdf',
     scope: {
-      all: 'Il report elenca tutto ciò che possiedi. Per includere solo alcuni oggetti, selezionali in Oggetti.',
+      all: 'Il report elenca tutto ciò che possiedi. Per includerne una parte, selezionala in «Oggetti».',
       selected: 'Il report elenca solo gli oggetti che hai selezionato.',
     },
     soldItems_one: '1 oggetto selezionato è già stato venduto e resta escluso.',
@@ -155,7 +156,7 @@ export const messages = {
     notes: {
       title: 'Come sono calcolati i valori',
       values:
-        'Il valore di mercato è il peso dell’oro fino moltiplicato per il prezzo indicato. Il valore di vendita è al netto dello spread dell’operatore ({{spreads}}). Nessuno dei due comprende il valore numismatico.',
+        'Il valore di mercato è il peso dell’oro fino moltiplicato per il prezzo indicato. Il valore di vendita è al netto dello spread del rivenditore ({{spreads}}). Nessuno dei due comprende il valore numismatico.',
       gain: 'Il guadagno è il valore di vendita meno il costo. Il costo comprende le spese, al cambio del giorno di acquisto.',
       unknownCost_one:
         'Per 1 oggetto il costo non è indicato. Il suo intero valore di vendita, {{amount}}, conta come guadagno ed è escluso dalla percentuale.',
@@ -169,7 +170,7 @@ export const messages = {
 
 export const errors = {
   attachmentTypeUnsupported: 'Scegli un file PDF, JPEG, PNG o HEIC.',
-  attachmentContentMismatch: 'Il file è danneggiato, oppure non è del tipo indicato dal suo nome.',
+  attachmentContentMismatch: 'Il file è danneggiato o il formato non corrisponde all’estensione.',
   attachmentUnreadable: 'Questo telefono non riesce più a leggere il file. Allegalo di nuovo.',
   pdfViewerMissing:
     'Nessuna app su questo telefono apre i PDF. Installa un lettore o condividi il file.',

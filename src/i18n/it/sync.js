@@ -3,7 +3,7 @@ export const messages = {
     title: 'Sincronizzazione',
     syncNow: 'Sincronizza ora',
     lastSync: 'Ultimo aggiornamento',
-    notYet: 'Non ancora',
+    notYet: 'Mai',
     pendingCount: 'In attesa',
     applyAnyway: 'Applica comunque',
     seePremium: 'Scopri Premium',
@@ -27,7 +27,7 @@ export const messages = {
     sections: { rejected: 'Richiede attenzione', pending: 'In attesa di invio' },
     notice: {
       firstSyncTitle: 'Portafoglio non caricato',
-      offline: 'È al sicuro nel tuo account. Collegati una volta per vederlo su questo telefono.',
+      offline: 'È al sicuro nel tuo account. Collegati a Internet per vederlo su questo telefono.',
       failed: 'È al sicuro nel tuo account, che però al momento non è raggiungibile.',
       rejected_one: 'Una modifica richiede la tua attenzione.',
       rejected_other: '{{count}} modifiche richiedono la tua attenzione.',
@@ -47,7 +47,7 @@ export const messages = {
       encryption: {
         title: 'Cifrato sul telefono',
         message:
-          'Oggetti e modifiche in attesa sono protetti da una chiave che ha solo questo telefono.',
+          'Oggetti e modifiche in attesa sono protetti da una chiave presente solo su questo telefono.',
       },
     },
     discard: {
@@ -81,7 +81,7 @@ export const messages = {
       permissionDenied:
         'Il tuo account non ha accettato la modifica. Controlla data e ora del telefono.',
       mutationUnreadable:
-        'Una modifica salvata su questo telefono non è leggibile. Riproviamo a ogni avvio. Controlla i tuoi ultimi inserimenti.',
+        'Una modifica salvata su questo telefono non è leggibile. Riproveremo a ogni avvio. Controlla i tuoi ultimi inserimenti.',
     },
     fields: {
       name: 'Nome',
@@ -91,7 +91,7 @@ export const messages = {
       quantity: 'Quantità',
       purchaseDate: 'Data',
       date: 'Data',
-      unitPrice: 'Prezzo unitario',
+      unitPrice: 'Prezzo al pezzo',
       proceeds: 'Totale incassato',
       totalFees: 'Spese',
       currency: 'Valuta',
@@ -134,7 +134,7 @@ export const messages = {
     save: 'Salva un backup',
     notEncrypted: 'Il file non ha password: tienilo al sicuro.',
     contents:
-      'Il backup è un file JSON con oggetti, vendite, avvisi e opzioni. È gratuito con ogni piano e si ripristina anche in un nuovo account. Per ripristinare più di {{limit}} oggetti serve Premium, anche in prova.',
+      'Il backup è un file JSON con oggetti, vendite, avvisi e opzioni. È gratuito con ogni piano e si ripristina anche in un nuovo account. Per ripristinare più di {{limit}} oggetti serve Premium o la prova gratuita.',
     documents: {
       title: 'Documenti in ZIP',
       subtitle_zero: 'Foto e fatture non sono nel backup',
@@ -148,7 +148,7 @@ export const messages = {
     },
     preview: {
       title: 'Ripristino',
-      summaryLabel: 'Il ripristino aggiunge',
+      summaryLabel: 'Il ripristino aggiungerà',
       savedOn: 'Backup del',
       itemsInFile: 'Oggetti nel file',
       existingItems: 'Già nel tuo account',
@@ -158,7 +158,7 @@ export const messages = {
       missingAttachments_other:
         '{{count}} foto o documenti non sono in questo account. Potrai allegarli di nuovo in seguito.',
       overLimit: {
-        title: 'Il piano gratuito arriva a {{limit}} oggetti',
+        title: 'Il piano gratuito arriva a {{limit}}\u00a0oggetti',
         trial: 'Con la prova gratuita li ripristini tutti, e restano nel tuo account anche dopo.',
         premium: 'Con Premium li ripristini tutti, e restano nel tuo account anche se disdici.',
       },

@@ -35,7 +35,7 @@ export const messages = {
       message_one: 'Si tassa l’intero corrispettivo e la stima diventa {{amount}}.',
       message_other: 'Si tassa il loro intero corrispettivo e la stima diventa {{amount}}.',
       estimate: 'Stima senza prova del costo',
-      action: 'Allega il documento',
+      action: 'Allega\u00a0il\u00a0documento',
     },
     calculation: {
       proceeds: 'Vendita: {{date}}',

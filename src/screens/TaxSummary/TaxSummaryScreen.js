@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, ChipRow } from '../../components/Chip/Chip.js';
 import { Screen } from '../../components/Screen/Screen.js';
-import { SkeletonList } from '../../components/Skeleton/Skeleton.js';
 import { SyncNotice } from '../../components/SyncNotice/SyncNotice.js';
 import { useIsPortfolioLoaded } from '../../hooks/usePortfolio.js';
 import { useTaxSummary, useTaxYears } from '../../hooks/useTaxSummary.js';
 import { styles } from './styles.js';
 import { TaxExportFooter } from './TaxExportFooter.js';
-import { EstimateCard } from './TaxOverview.js';
+import { TaxSummarySkeleton } from './TaxSummarySkeleton.js';
 import { TaxYearList } from './TaxYearList.js';
 
 export function TaxSummaryScreen() {
@@ -23,8 +22,7 @@ export function TaxSummaryScreen() {
     return (
       <Screen title={t('tax.title')}>
         <SyncNotice />
-        <EstimateCard summary={null} />
-        <SkeletonList />
+        <TaxSummarySkeleton />
       </Screen>
     );
   }
