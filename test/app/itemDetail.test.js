@@ -130,4 +130,12 @@ describe('a link to an item that has not synced', () => {
 
     expect(await screen.findByText('This item is not here')).toBeOnTheScreen();
   });
+
+  test('opens the item list from the not-found state', async () => {
+    await openLink({ errorCode: 'notFound' });
+
+    await pressButton('Show all items');
+
+    expect(await screen.findByText('No items yet')).toBeOnTheScreen();
+  });
 });

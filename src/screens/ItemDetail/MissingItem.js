@@ -4,11 +4,13 @@ import { EmptyState } from '../../components/EmptyState/EmptyState.js';
 import { Screen } from '../../components/Screen/Screen.js';
 import { SkeletonList } from '../../components/Skeleton/Skeleton.js';
 import { useErrorText } from '../../hooks/useErrorText.js';
+import { useOpenItemList } from '../../hooks/useOpenItemList.js';
 
 /** The loading, not-found and error states of an item that is not on this device. */
 export function MissingItem({ error, onRetry }) {
   const { t } = useTranslation();
   const getErrorText = useErrorText();
+  const openItemList = useOpenItemList();
   const isNotFound = error?.code === 'notFound';
   return (
     <Screen title={t('itemDetail.title')}>
@@ -18,7 +20,9 @@ export function MissingItem({ error, onRetry }) {
           icon="magnify-close"
           title={t('itemDetail.notFoundTitle')}
           message={t('itemDetail.notFoundMessage')}
-        />
+        >
+          <Button label={t('items.showAll')} variant="secondary" onPress={() => openItemList()} />
+        </EmptyState>
       )}
       {error && !isNotFound && (
         <EmptyState
