@@ -132,7 +132,7 @@ export const messages = {
     premiumPaid: 'Paid over spot',
     approximately: 'about {{value}}',
     yearlyReturn: 'Yearly return',
-    replacementCost: 'One costs today',
+    replacementCost: 'To buy one today',
     salesAndDocuments: 'Sales and documents',
     sold_one: 'Sold {{quantity}} for {{amount}}',
     sold_other: 'Sold {{quantity}} for {{amount}}',

@@ -10,7 +10,7 @@ export const messages = {
       taxSummary: 'Tax summary',
     },
     phases: {
-      free: { title: 'Free plan', summary: 'Up to {{limit}} items, valued at the live price' },
+      free: { title: 'Free plan', summary: 'Up to {{limit}} items' },
       trial: {
         title: 'Premium trial',
         summary_one: 'Less than a day left in your trial',
@@ -48,7 +48,7 @@ export const messages = {
     },
     meter: {
       usage: '{{itemCount}} of {{limit}} free items',
-      explanation: 'The free plan is full. Selling out or deleting an item makes room for another.',
+      explanation: 'The free plan is full. Sell all of an item, or delete it, to make room.',
       upgrade: 'Go unlimited',
       overLimit: {
         usage: '{{itemCount}} items · free limit {{limit}}',

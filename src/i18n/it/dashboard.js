@@ -15,7 +15,7 @@ export const messages = {
     trendSummary: 'Valore del portafoglio, {{range}}. Minimo {{low}}, massimo {{high}}.',
     noTrend: 'Il grafico compare appena ci sono prezzi per questo periodo.',
     trendStart: '{{date}} – oggi',
-    historyStart: 'Inizio dei prezzi: {{date}}, dopo il primo acquisto.',
+    historyStart: '{{date}} – oggi (storico disponibile)',
     dayChange: '{{percent}} oggi',
     lastDayChange: '{{percent}} ultima seduta',
     saleValue: 'Valore di vendita realistico',

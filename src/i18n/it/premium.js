@@ -10,10 +10,7 @@ export const messages = {
       taxSummary: 'Riepilogo fiscale',
     },
     phases: {
-      free: {
-        title: 'Piano gratuito',
-        summary: 'Fino a {{limit}} oggetti, valutati in tempo reale',
-      },
+      free: { title: 'Piano gratuito', summary: 'Fino a {{limit}} oggetti' },
       trial: {
         title: 'Premium in prova',
         summary_one: 'Resta meno di un giorno di prova',
@@ -53,7 +50,7 @@ export const messages = {
         'Niente da ripristinare. L’account dello store su questo telefono non ha abbonamenti attivi.',
     },
     meter: {
-      usage: '{{itemCount}} di {{limit}} oggetti gratuiti',
+      usage: 'Oggetti gratuiti: {{itemCount}} su {{limit}}',
       explanation:
         'Il piano gratuito è al completo. Vendi per intero o elimina un oggetto per liberare un posto.',
       upgrade: 'Togli il limite',
@@ -76,7 +73,7 @@ export const messages = {
     },
     billingPeriods: { yearly: 'Annuale', monthly: 'Mensile' },
     stores: { apple: 'App Store', google: 'Google Play' },
-    trialOffer: 'Premium gratis per {{dayCount}} giorni',
+    trialOffer: 'Premium: {{dayCount}} giorni gratis',
     trialProgress: 'Tempo di prova rimasto',
     cardHint: 'Apre il tuo abbonamento',
     seePlans: 'Vedi i piani',
@@ -174,7 +171,8 @@ export const messages = {
     },
     dataStays:
       'Anche senza Premium i tuoi oggetti restano, e puoi sempre modificarli, venderli e farne il backup.',
-    lastKnownPlan: 'Al momento non possiamo verificare il tuo piano: vale l’ultimo noto.',
+    lastKnownPlan:
+      'Al momento non possiamo verificare il tuo piano: resta valido l’ultimo confermato.',
     tryPremium: 'Prova Premium gratis',
   },
 };

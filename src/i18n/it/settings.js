@@ -27,7 +27,7 @@ export const messages = {
   },
   spreads: {
     explanation:
-      'Un operatore paga meno del prezzo di mercato quando vendi e chiede di più quando compri.',
+      'Un rivenditore paga meno del prezzo di mercato quando vendi e chiede di più quando compri.',
     defaultSection: 'Per tutto il tuo oro',
     sell: 'Spread di vendita',
     sellHint: 'Determina valore di vendita e guadagno.',

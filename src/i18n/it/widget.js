@@ -10,7 +10,7 @@ export const messages = {
     valueKindTitle: 'Valore da mostrare',
     valueKinds: { market: 'Di mercato', sale: 'Di vendita' },
     valueKindNotes: {
-      market: 'Il tuo oro puro al prezzo attuale, come nel Riepilogo.',
+      market: 'Il tuo oro al prezzo attuale, come nel Riepilogo.',
       sale: 'Quanto incasseresti oggi, tolto il tuo spread di vendita.',
     },
     hideAmounts: 'Nascondi importi',
