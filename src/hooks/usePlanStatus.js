@@ -17,7 +17,8 @@ export function usePlanStatus() {
   const { phase, dateMs, dayCount } = status;
   const textValues = {
     count: dayCount,
-    date: dateMs && formatInstant(dateMs, 'long'),
+    // No-break spaces keep the date on one line when the summary wraps.
+    date: dateMs && formatInstant(dateMs, 'long').replaceAll(' ', '\u00a0'),
     limit: FREE_ITEM_LIMIT,
     store: storeName,
   };

@@ -4,6 +4,6 @@ import { RADIUS, SPACING } from '../../theme/tokens.js';
 export const styles = StyleSheet.create({
   banner: { paddingHorizontal: SPACING.md, borderRadius: RADIUS.button },
   text: { paddingVertical: SPACING.md },
-  actionBeside: { maxWidth: '35%' },
-  actionBelow: { alignSelf: 'flex-start', marginTop: -SPACING.lg },
+  actionBeside: { maxWidth: '35%', justifyContent: 'flex-end' },
+  actionBelow: { alignSelf: 'flex-start', justifyContent: 'flex-start', marginTop: -SPACING.lg },
 });

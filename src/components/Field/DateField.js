@@ -23,7 +23,8 @@ export function DateField({ label, value, error, onChange }) {
     <>
       <SelectField
         label={label}
-        valueText={value ? formatDate(value) : t('common.choose')}
+        valueText={value ? formatDate(value) : null}
+        placeholder={t('common.choose')}
         icon="calendar-blank-outline"
         error={error}
         onPress={picker.open}

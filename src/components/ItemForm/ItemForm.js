@@ -4,6 +4,7 @@ import { CUSTOM_TYPE_ID } from '../../../core/itemTypes/itemTypes.js';
 import { useBackHandler } from '../../hooks/useBackHandler.js';
 import { useDisclosure } from '../../hooks/useDisclosure.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
 import { AppText } from '../AppText/AppText.js';
 import { AttachmentFields } from '../AttachmentFields/AttachmentFields.js';
 import { ListCard } from '../Card/ListCard.js';
@@ -24,6 +25,7 @@ import { useItemForm } from './useItemForm.js';
 export function ItemForm({ title, submitLabel, hasAttachments = true, ...formOptions }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
+  const isCompact = useIsCompactLayout();
   const { form, fields, value, setType } = useItemForm(formOptions);
   const typePicker = useDisclosure(!fields.typeId);
   const hasType = Boolean(fields.typeId);
@@ -52,7 +54,7 @@ export function ItemForm({ title, submitLabel, hasAttachments = true, ...formOpt
           <ListCard>
             <TypeRow
               typeId={fields.typeId}
-              artSize={52}
+              artSize={isCompact ? 32 : 52}
               trailing={
                 <AppText weight="semibold" color="primary">
                   {t('itemForm.changeType')}

@@ -8,11 +8,19 @@ const STYLE = {
   letterSpacing: 0.6,
   textTransform: 'uppercase',
 };
+const HINT_STYLE = { marginHorizontal: SPACING.xs };
 
-export function SectionTitle({ children }) {
+export function SectionTitle({ hint, children }) {
   return (
-    <AppText role="heading" variant="caption" weight="semibold" color="textMuted" style={STYLE}>
-      {children}
-    </AppText>
+    <>
+      <AppText role="heading" variant="caption" weight="semibold" color="textMuted" style={STYLE}>
+        {children}
+      </AppText>
+      {Boolean(hint) && (
+        <AppText variant="caption" color="textMuted" style={HINT_STYLE}>
+          {hint}
+        </AppText>
+      )}
+    </>
   );
 }

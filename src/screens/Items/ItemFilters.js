@@ -4,6 +4,7 @@ import { ITEM_STATUSES } from '../../../core/items/itemList.js';
 import { TYPE_GROUPS } from '../../../core/itemTypes/itemTypes.js';
 import { Chip, ChipRow } from '../../components/Chip/Chip.js';
 import { SearchField } from '../../components/Field/SearchField.js';
+import { IconTile } from '../../components/Icon/IconTile.js';
 import { ItemArt } from '../../components/ItemArt/ItemArt.js';
 import { Column } from '../../components/Layout/Layout.js';
 import { OptionSheet } from '../../components/Sheet/OptionSheet.js';
@@ -15,7 +16,7 @@ export function ItemFilters({ filters, onChange }) {
   const optionsByFilter = {
     status: ITEM_STATUSES.map((value) => ({ value, label: t(`items.statuses.${value}`) })),
     typeGroup: [
-      { value: null, label: t('items.anyType') },
+      { value: null, label: t('items.anyType'), leading: <IconTile name="gold" size={32} /> },
       ...TYPE_GROUPS.map((value) => ({
         value,
         label: t(`common.typeGroups.${value}`),

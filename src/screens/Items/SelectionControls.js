@@ -13,6 +13,7 @@ import { useDisclosure } from '../../hooks/useDisclosure.js';
 import { useItemActions } from '../../hooks/useItemActions.js';
 import { useRouteAccess } from '../../hooks/useRouteAccess.js';
 import { useToast } from '../../hooks/useToast.js';
+import { useTheme } from '../../theme/theme.js';
 import { ExportRows } from './ListActions.js';
 import { styles } from './styles.js';
 
@@ -30,6 +31,7 @@ export function SelectionHeader({ selection }) {
 
 export function SelectionActions({ selection: { selectedItems, endSelection } }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { openRoute } = useRouteAccess();
   const { deleteItems } = useItemActions();
   const requestConfirmation = useConfirmation();
@@ -64,7 +66,12 @@ export function SelectionActions({ selection: { selectedItems, endSelection } })
   });
 
   return (
-    <Row style={styles.selectionActions}>
+    <Row
+      style={[
+        styles.selectionActions,
+        { borderTopColor: colors.border, backgroundColor: colors.surface },
+      ]}
+    >
       <IconButton
         icon="trash-can-outline"
         label={t('common.delete')}

@@ -17,6 +17,7 @@ export const styles = StyleSheet.create({
   nameRow: { rowGap: 0 },
   name: { flexGrow: 1, flexShrink: 1 },
   selectionActions: {
+    borderTopWidth: 1,
     paddingHorizontal: SPACING.gutter,
     paddingTop: SPACING.md,
     paddingBottom: SPACING.xl,

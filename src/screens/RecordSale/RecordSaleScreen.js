@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText/AppText.js';
 import { DateField } from '../../components/Field/DateField.js';
 import { FieldPair } from '../../components/Field/Field.js';
 import { MoneyFields } from '../../components/Field/MoneyFields.js';
@@ -70,10 +69,7 @@ export function RecordSaleScreen({ route }) {
       {!isBulk && sales && <SaleTaxEffect item={items[0]} sale={sales[0]} />}
       {isBulk && (
         <>
-          <SectionTitle>{t('sale.itemsSection')}</SectionTitle>
-          <AppText variant="caption" color="textMuted">
-            {t('sale.splitNote')}
-          </AppText>
+          <SectionTitle hint={t('sale.splitNote')}>{t('sale.itemsSection')}</SectionTitle>
           {lines}
         </>
       )}

@@ -67,10 +67,7 @@ function SpreadsForm() {
           })}
         />
       </Card>
-      <SectionTitle>{t('spreads.groupSection')}</SectionTitle>
-      <AppText variant="caption" color="textMuted">
-        {t('spreads.groupHint')}
-      </AppText>
+      <SectionTitle hint={t('spreads.groupHint')}>{t('spreads.groupSection')}</SectionTitle>
       {TYPE_GROUPS.map((group) => (
         <GroupCard key={group} group={group} form={form} />
       ))}
