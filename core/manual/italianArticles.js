@@ -143,7 +143,7 @@ export const ITALIAN_ARTICLES = {
     title: 'Il riepilogo fiscale',
     paragraphs: [
       'In Strumenti, «Tasse» somma acquisti e vendite di un anno e stima l’imposta sostitutiva del 26% sul guadagno netto, mai sotto zero. Se un oggetto venduto non ha documento né numero di fattura, una seconda stima conta tutto l’incasso come guadagno.',
-      'Puoi esportare il riepilogo per il commercialista. È una stima, non una consulenza, e serve Premium.',
+      'Puoi esportare il riepilogo per il commercialista. È una stima, non una consulenza. Serve Premium.',
     ],
   },
   premium: {

@@ -135,7 +135,7 @@ describe('the purity calculator', () => {
   test("values a typed weight and fineness with the user's sell spread", async () => {
     await renderApp({ route: PURITY, settings: { defaultSellSpreadPct: 10 } });
 
-    await fillField('Fineness', '585');
+    await fillField('Purity', '585');
     await fillField('Weight', '12,5');
 
     expect(screen.getByText('€731.25')).toBeVisible();
@@ -155,7 +155,7 @@ describe('the purity calculator', () => {
   test('explains an impossible fineness', async () => {
     await renderApp({ route: PURITY });
 
-    await fillField('Fineness', '1200');
+    await fillField('Purity', '1200');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Purity can’t be above pure gold.');
   });

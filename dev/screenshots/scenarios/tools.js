@@ -18,7 +18,7 @@ const ROUTES = {
     params: {
       videoId: 'sample-0001',
       title: 'Sample: How a sovereign is struck',
-      byline: 'Sample channel · 3 hours ago',
+      byline: 'Sample channel',
     },
   },
   assistant: { name: 'Assistant' },
@@ -74,11 +74,16 @@ async function askUntilAnswered(driver) {
   await driver.waitForText(driver.t('assistant.openRoute.items'));
 }
 
-async function askUnrelatedQuestion({ fillField, pressButton, waitForText, t }) {
-  await fillField(t('assistant.question'), 'Lasagne?');
-  await pressButton(t('assistant.send'));
-  await waitForText(t('assistant.noMatch'));
+function createQuestionInteraction(question, answerKey) {
+  return async ({ fillField, pressButton, waitForText, t }) => {
+    await fillField(t('assistant.question'), question);
+    await pressButton(t('assistant.send'));
+    await waitForText(t(answerKey));
+  };
 }
+
+const askUnrelatedQuestion = createQuestionInteraction('Lasagne?', 'assistant.noMatch');
+const askForAdvice = createQuestionInteraction('Should I sell now?', 'assistant.noAdvice');
 
 async function goOfflineAfterNews({ page, waitForText }) {
   await waitForText(sampleNews[0].title);
@@ -171,7 +176,7 @@ export const SCREENSHOTS = [
     { functions: { askAssistant: { errorCode: 'quotaExceeded' } } },
     askUntilAnswered,
   ),
-  defineScreenshot('assistant', 'no-advice', withAnswer({ kind: 'advice' }), askSuggestion),
+  defineScreenshot('assistant', 'no-advice', withAnswer({ kind: 'advice' }), askForAdvice),
   defineScreenshot('assistant', 'no-match', withAnswer(null), askUnrelatedQuestion),
   defineScreenshot('manual', 'contents'),
   defineScreenshot('manual', 'article', {

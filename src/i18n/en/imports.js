@@ -155,9 +155,15 @@ export const messages = {
         skipped: 'Skipped {{rowCount, number}}',
       },
       empty: {
-        valid: 'No row is ready yet. Fix the rows, or go back and check the columns.',
-        invalid: 'Nothing to fix.',
-        skipped: 'No title or total was skipped.',
+        valid: {
+          title: 'No rows ready yet',
+          message: 'Fix the rows, or go back and check the columns.',
+        },
+        invalid: { title: 'Nothing to fix', message: 'No row has an error.' },
+        skipped: {
+          title: 'No rows skipped',
+          message: 'There were no titles or totals to leave out.',
+        },
       },
       skipReasons: {
         title: 'Title',
@@ -177,6 +183,7 @@ export const messages = {
       willBeLeftOut_other: '{{count, number}} rows are left out unless you fix them.',
       wereLeftOut_one: '1 row was not fixed and was left out.',
       wereLeftOut_other: '{{count, number}} rows were not fixed and were left out.',
+      import_zero: 'Import',
       import_one: 'Import 1 item',
       import_other: 'Import {{count, number}} items',
       discardTitle: 'Discard your fixes?',
@@ -222,7 +229,7 @@ export const messages = {
       gallery: 'Choose from gallery',
       torchOn: 'Turn the torch on',
       torchOff: 'Turn the torch off',
-      offline: 'You are offline. Reading an invoice needs a connection.',
+      offline: 'You’re offline. Reading an invoice needs a connection.',
     },
     denied: {
       title: 'Camera access is off',
@@ -273,6 +280,6 @@ export const errors = {
   spreadsheetUnpacksTooLarge:
     'The file holds over {{maxMegabytes}} MB of data. Save the sheet you need as CSV.',
   spreadsheetBadQuote: 'Row {{rowNumber}} has a stray quotation mark. Remove it and try again.',
-  invoiceUnreadable: 'No purchase could be made out. Try a sharper photo of the whole page.',
+  invoiceUnreadable: 'No purchase was recognised. Try a sharper photo of the whole page.',
   invoiceScanUnavailable: 'Invoice scanning is not available at the moment.',
 };

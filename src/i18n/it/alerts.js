@@ -16,15 +16,15 @@ export const messages = {
     empty: {
       title: 'Al prezzo ci pensa Zecchino',
       message:
-        'Scegli un prezzo per oro, argento, platino o palladio: ti avvisiamo quando ci arriva.',
+        'Scegli un prezzo per oro, argento, platino o palladio: ti avvisiamo quando viene raggiunto.',
     },
     paused: {
       message: 'I tuoi avvisi di prezzo sono in pausa. Ripartono con Premium.',
       action: 'Riprendi',
     },
     status: {
-      distance: '{{distance}} alla soglia',
-      near: 'Meno dello {{distance}} alla soglia',
+      distance: '{{distance}} dalla soglia',
+      near: 'A meno dello {{distance}} dalla soglia',
       past: {
         above: 'Già sopra · scatta se scende e risale',
         below: 'Già sotto · scatta se sale e riscende',
@@ -68,7 +68,7 @@ export const messages = {
     },
     repeatNote:
       'Ti avvisiamo una volta. L’avviso si riattiva da solo se il prezzo torna indietro dell’1%.',
-    noPrice: 'Puoi già salvare l’avviso: parte con il primo prezzo.',
+    noPrice: 'Puoi già salvare l’avviso: si attiva appena arriva una quotazione.',
     chartSummary: 'Nell’ultimo mese il prezzo è variato tra {{low}} e {{high}}.',
     save: 'Salva avviso',
     saved: 'Avviso salvato',

@@ -1,8 +1,8 @@
 export const messages = {
   imports: {
     customType: 'Personalizzato',
-    fineWeight_one: '{{weight}} fini',
-    fineWeight_other: '{{weight}} fini cad.',
+    fineWeight_one: '{{weight}} di fino',
+    fineWeight_other: '{{weight}} di fino cad.',
     noCost: 'Costo non noto',
     totals: { pieces: 'Pezzi', fineGold: 'Oro fino', paid: 'Totale pagato' },
     fields: {
@@ -43,12 +43,13 @@ export const messages = {
       unsupportedCurrency: '“{{text}}” non indica euro, dollari USA o lire.',
       currencyConflict: 'Gli importi sono in valute diverse.',
       exchangeRateRequired: 'Manca il cambio del dollaro per quella data.',
-      priceTooLow: 'Il prezzo è troppo basso per tanto oro. È argento, o un numero letto male?',
-      mayBeLire: 'Il prezzo sembra in lire. Per più righe, torna indietro e cambia la Valuta.',
+      priceTooLow: 'Il prezzo è troppo basso per questo peso. È argento o un numero letto male?',
+      mayBeLire:
+        'Il prezzo sembra in lire. Se vale per tutte le righe, torna indietro e cambia la valuta.',
       totalMismatch: 'Prezzo × quantità non dà il totale.',
-      otherMetal: 'Non è oro. Zecchino segue solo l’oro.',
-      otherMetalSection: 'Si trova sotto “{{text}}”. Zecchino segue solo l’oro.',
-      unknownType: 'Non è una moneta che conosciamo. Scegline una, o inserisci peso e titolo.',
+      otherMetal: 'Non è oro. Zecchino registra solo l’oro.',
+      otherMetalSection: 'Si trova sotto “{{text}}”. Zecchino registra solo l’oro.',
+      unknownType: 'Non è una moneta che conosciamo. Scegline una o inserisci peso e titolo.',
       ambiguousType: 'Più monete hanno questo nome, con pesi diversi.',
       barSizeMissing: 'Manca il peso del lingotto.',
       weightMismatch: 'Il peso non corrisponde a questo nome.',
@@ -102,7 +103,7 @@ export const messages = {
     file: {
       title: 'Il tuo foglio, così com’è',
       message:
-        'Excel o CSV, in italiano o in inglese, con una riga per acquisto. Controlli tutto prima di aggiungerlo.',
+        'Excel o CSV, in italiano o in inglese, con una riga per acquisto. Prima di importare potrai controllare tutto.',
       quantityHeader: 'Q.tà',
       choose: 'Scegli un file',
       failed: 'Impossibile aprire il file',
@@ -155,9 +156,15 @@ export const messages = {
         skipped: 'Saltate {{rowCount, number}}',
       },
       empty: {
-        valid: 'Nessuna riga è pronta. Correggi le righe, o torna indietro e controlla le colonne.',
-        invalid: 'Niente da correggere.',
-        skipped: 'Nessun titolo o totale è stato saltato.',
+        valid: {
+          title: 'Nessuna riga pronta',
+          message: 'Correggi gli errori o torna indietro e controlla le colonne.',
+        },
+        invalid: { title: 'Niente da correggere', message: 'Nessuna riga contiene errori.' },
+        skipped: {
+          title: 'Nessuna riga saltata',
+          message: 'Non c’erano titoli o totali da escludere.',
+        },
       },
       skipReasons: {
         title: 'Titolo',
@@ -173,10 +180,11 @@ export const messages = {
         '{{count, number}} righe sono uguali a oggetti che hai già, quindi non sono selezionate.',
       selectAll: 'Includi',
       canUndo: 'Potrai annullare l’importazione.',
-      willBeLeftOut_one: '1 riga resta fuori se non la correggi.',
-      willBeLeftOut_other: '{{count, number}} righe restano fuori se non le correggi.',
-      wereLeftOut_one: '1 riga non corretta è rimasta fuori.',
-      wereLeftOut_other: '{{count, number}} righe non corrette sono rimaste fuori.',
+      willBeLeftOut_one: '1 riga sarà esclusa se non la correggi.',
+      willBeLeftOut_other: '{{count, number}} righe saranno escluse se non le correggi.',
+      wereLeftOut_one: '1 riga con errori è stata esclusa.',
+      wereLeftOut_other: '{{count, number}} righe con errori sono state escluse.',
+      import_zero: 'Importa',
       import_one: 'Importa 1 oggetto',
       import_other: 'Importa {{count, number}} oggetti',
       discardTitle: 'Scartare le correzioni?',
@@ -192,10 +200,10 @@ export const messages = {
     undo: 'Annulla',
     confirmTitle: 'Annullare l’importazione?',
     confirmMessage:
-      'I suoi oggetti vengono rimossi, anche se li hai modificati. Quelli con vendite restano.',
+      'Gli oggetti importati vengono rimossi, anche se li hai modificati. Quelli con vendite restano.',
     keep: 'Tieni gli oggetti',
     emptyTitle: 'Nessuna importazione',
-    emptyMessage: 'Qui trovi ogni foglio e fattura che importi, e puoi annullarli.',
+    emptyMessage: 'Qui trovi i fogli e le fatture che importi. Ogni importazione si può annullare.',
   },
   invoiceScan: {
     title: 'Scansiona fattura',
@@ -204,7 +212,7 @@ export const messages = {
       message: 'Scatta una foto: monete, prezzi e data si compilano da soli.',
       sent: {
         title: 'La foto viene inviata a un’IA',
-        subtitle: 'Con tutto ciò che vi è stampato. Puoi prima coprire nome e indirizzo.',
+        subtitle: 'Con tutti i dati visibili. Prima di scattare puoi coprire nome e indirizzo.',
       },
       notKept: {
         title: 'Non ne resta copia',
@@ -228,7 +236,7 @@ export const messages = {
     denied: {
       title: 'Fotocamera non autorizzata',
       message:
-        'Scegli una foto della fattura dalla galleria, o autorizza la fotocamera nelle impostazioni del telefono.',
+        'Scegli una foto della fattura dalla galleria o autorizza la fotocamera nelle impostazioni del telefono.',
       openSettings: 'Apri le impostazioni',
     },
     failed: {
@@ -257,7 +265,7 @@ export const messages = {
       mismatchMessage:
         'La somma delle righe è {{linesTotal}}, ma il totale della fattura è {{invoiceTotal}}.',
       keepPhoto: 'Conserva la foto',
-      keepPhotoHint: 'Resta nei tuoi Documenti come prova del costo',
+      keepPhotoHint: 'Nei Documenti, come prova del costo',
       checkHint: 'L’IA può sbagliare. Confronta con la fattura.',
       fixFirst: 'Prima correggi o rimuovi le righe segnalate.',
       addAll: 'Aggiungi tutto',
@@ -276,6 +284,6 @@ export const errors = {
     'Il file contiene oltre {{maxMegabytes}} MB di dati. Salva come CSV il foglio che ti serve.',
   spreadsheetBadQuote: 'La riga {{rowNumber}} ha delle virgolette fuori posto. Toglile e riprova.',
   invoiceUnreadable:
-    'Non si riconosce nessun acquisto. Prova con una foto più nitida della pagina intera.',
+    'Nessun acquisto riconosciuto. Prova con una foto più nitida della pagina intera.',
   invoiceScanUnavailable: 'La scansione delle fatture non è disponibile al momento.',
 };

@@ -5,6 +5,7 @@ import { TimeField } from '../../components/Field/TimeField.js';
 import { Column, Row } from '../../components/Layout/Layout.js';
 import { ToggleRow } from '../../components/Toggle/ToggleRow.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import { useStyles } from './styles.js';
@@ -16,6 +17,7 @@ export function NotificationSettings({ onEnableNotice }) {
   const { t } = useTranslation();
   const { locale } = useServices();
   const { settings, updateSettings } = useSettings();
+  const isCompact = useIsCompactLayout();
   const hasQuietWindow = settings.quietStart !== null;
 
   const noticeUpdate = useAsyncAction(async (profitNoticeEnabled) => {
@@ -43,14 +45,14 @@ export function NotificationSettings({ onEnableNotice }) {
   return (
     <ListCard>
       <ToggleRow
-        icon="chart-line-variant"
+        icon={!isCompact && 'chart-line-variant'}
         title={t('alerts.profitNotice.title')}
         subtitle={t('alerts.profitNotice.subtitle')}
         value={settings.profitNoticeEnabled}
         onChange={noticeUpdate.run}
       />
       <ToggleRow
-        icon="weather-night"
+        icon={!isCompact && 'weather-night'}
         title={t('alerts.quietHours.title')}
         subtitle={describeQuietWindow()}
         value={hasQuietWindow}

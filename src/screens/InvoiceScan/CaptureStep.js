@@ -78,7 +78,11 @@ function CameraScreen({ isGranted, onCapture, onError, onPickImage }) {
       <Screen title={t('invoiceScan.title')} isScrollable={false} footer={controls}>
         <Column isFlexible gap="md" style={styles.capture}>
           {!isOnline && (
-            <Banner icon="cloud-off-outline" message={t('invoiceScan.capture.offline')} />
+            <Banner
+              icon="cloud-off-outline"
+              tone="neutral"
+              message={t('invoiceScan.capture.offline')}
+            />
           )}
           <View style={styles.frame}>
             {isGranted && (

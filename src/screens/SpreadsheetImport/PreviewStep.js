@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText/AppText.js';
 import { Banner } from '../../components/Banner/Banner.js';
 import { Button } from '../../components/Button/Button.js';
+import { EmptyState } from '../../components/EmptyState/EmptyState.js';
 import { ImportDone } from '../../components/ImportParts/ImportDone.js';
 import { ImportTotals } from '../../components/ImportParts/ImportTotals.js';
 import { Column } from '../../components/Layout/Layout.js';
@@ -17,6 +18,8 @@ import { useSpreadsheetReview } from '../../hooks/useSpreadsheetReview.js';
 import { PreviewRow } from './PreviewRow.js';
 import { StepIndicator } from './StepIndicator.js';
 import { useStyles } from './styles.js';
+
+const EMPTY_ICONS = { valid: 'table-alert', invalid: 'check', skipped: 'check' };
 
 export function PreviewStep({ preview, fileName, onClose }) {
   const { t } = useTranslation();
@@ -78,9 +81,11 @@ export function PreviewStep({ preview, fileName, onClose }) {
           </Column>
         }
         ListEmptyComponent={
-          <AppText color="textMuted" align="center" style={styles.emptyList}>
-            {t(`spreadsheet.preview.empty.${status}`)}
-          </AppText>
+          <EmptyState
+            icon={EMPTY_ICONS[status]}
+            title={t(`spreadsheet.preview.empty.${status}.title`)}
+            message={t(`spreadsheet.preview.empty.${status}.message`)}
+          />
         }
         renderItem={({ item: row, index }) => (
           <PreviewRow

@@ -46,5 +46,4 @@ export const useStyles = createThemedStyles((colors) => ({
     alignItems: 'flex-end',
     justifyContent: 'center',
   },
-  emptyList: { padding: SPACING.xl },
 }));
