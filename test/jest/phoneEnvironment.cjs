@@ -5,6 +5,7 @@ let canvasKitPromise;
 
 module.exports = class PhoneEnvironment extends NodeEnvironment {
   customExportConditions = ['require', 'react-native'];
+  timerIds = [];
 
   async setup() {
     await super.setup();
@@ -12,5 +13,17 @@ module.exports = class PhoneEnvironment extends NodeEnvironment {
     this.global.CanvasKit = await canvasKitPromise;
     // Expo replaces these with versions that need native modules; phoneSetup.js restores them.
     this.global.nodeNetworkGlobals = { fetch, Headers, Request, Response };
+    this.global.setTimeout = (...parameters) => {
+      const timerId = setTimeout(...parameters);
+      this.timerIds.push(timerId);
+      return timerId;
+    };
+  }
+
+  // A test of a loading state ends while its request's timeout is pending, which would keep the
+  // worker alive.
+  async teardown() {
+    this.timerIds.forEach((timerId) => clearTimeout(timerId));
+    await super.teardown();
   }
 };

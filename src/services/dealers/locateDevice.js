@@ -1,3 +1,5 @@
+import { applyTimeout } from '../async/applyTimeout.js';
+
 const POSITION_TIMEOUT_MS = 15_000;
 
 /**
@@ -5,7 +7,6 @@ const POSITION_TIMEOUT_MS = 15_000;
  * 'failed'. It shows the system's permission prompt only if `canPrompt` is true.
  */
 export async function locateDevice({ location }, { canPrompt }) {
-  let timerId;
   try {
     const permissionStatus = canPrompt
       ? await location.requestPermission()
@@ -13,13 +14,9 @@ export async function locateDevice({ location }, { canPrompt }) {
     if (permissionStatus !== 'granted') {
       return { status: permissionStatus, position: null };
     }
-    const timeout = new Promise((resolve, reject) => {
-      timerId = setTimeout(reject, POSITION_TIMEOUT_MS);
-    });
-    return { status: 'located', position: await Promise.race([location.getPosition(), timeout]) };
+    const position = await applyTimeout(location.getPosition(), POSITION_TIMEOUT_MS);
+    return { status: 'located', position };
   } catch {
     return { status: 'failed', position: null };
-  } finally {
-    clearTimeout(timerId);
   }
 }

@@ -2,6 +2,7 @@ import { getUtcDate } from '../../../core/dates/calendarDate.js';
 import { AppError } from '../../../core/errors/appError.js';
 import { selectIsOnline } from '../../store/deviceSlice.js';
 import { selectAccount } from '../../store/replicaSlice.js';
+import { applyTimeout } from '../async/applyTimeout.js';
 
 // The token that the server may hold. It stays stored until the token is revoked.
 const PUSH_TOKEN_KEY = 'pushToken';
@@ -52,14 +53,8 @@ async function uploadToken({ backend, clock, keyValueStorage, pushNotifications 
  * Removes the token from the account while the session is still valid. It never rejects and waits
  * at most three seconds; if it fails, revokeStoredToken stops the pushes after the sign-out.
  */
-export function unregisterDevice(services) {
-  return new Promise((resolve) => {
-    const timerId = setTimeout(resolve, UNREGISTER_TIMEOUT_MS);
-    Promise.allSettled([deleteServerToken(services)]).then(() => {
-      clearTimeout(timerId);
-      resolve();
-    });
-  });
+export async function unregisterDevice(services) {
+  await Promise.allSettled([applyTimeout(deleteServerToken(services), UNREGISTER_TIMEOUT_MS)]);
 }
 
 async function deleteServerToken({ backend, keyValueStorage }) {
