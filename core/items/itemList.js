@@ -44,7 +44,7 @@ export function getSearchText(item) {
 }
 
 /**
- * Returns `[{ item, searchText }]` in the order of `sortKey`, then newest first. Only 'gain' needs
+ * Returns `[{ item, index, searchText }]` in the order of `sortKey`, then newest first. Only 'gain' needs
  * `eurPerGram`.
  */
 export function buildItemIndex(items, { sortKey, settings, eurPerGram }) {
@@ -55,32 +55,27 @@ export function buildItemIndex(items, { sortKey, settings, eurPerGram }) {
     });
   const getSortValue = SORT_VALUE_GETTERS[sortKey];
   return items
-    .map((item) => ({
-      item,
-      searchText: getSearchText(item),
-      sortValue: getSortValue(item, getValue),
-    }))
+    .map((item) => ({ item, sortValue: getSortValue(item, getValue) }))
     .sort(
       (left, right) =>
         compareAscending(left.sortValue, right.sortValue) ||
         compareAscending(right.item.purchaseDate, left.item.purchaseDate),
-    );
+    )
+    .map(({ item }, index) => ({ item, index, searchText: getSearchText(item) }));
 }
 
-/** Returns the items of `itemIndex` that match every filter. A null filter matches all. */
-export function filterItems(itemIndex, { query, status, typeGroup, origin }) {
-  const matchesQuery = createQueryMatcher(query);
+/** A null `typeGroup` or `origin` matches every item. */
+export function filterItems(items, { status, typeGroup, origin }) {
   const matchesStatus = STATUS_PREDICATES[status];
-  const items = [];
-  for (const { item, searchText } of itemIndex) {
-    const isMatch =
+  return items.filter(
+    (item) =>
       matchesStatus(item) &&
       (origin === null || item.origin === origin) &&
-      (typeGroup === null || getTypeGroup(item.typeId) === typeGroup) &&
-      matchesQuery(searchText);
-    if (isMatch) {
-      items.push(item);
-    }
-  }
-  return items;
+      (typeGroup === null || getTypeGroup(item.typeId) === typeGroup),
+  );
+}
+
+export function searchItemIndex(itemIndex, query) {
+  const matchesQuery = createQueryMatcher(query);
+  return itemIndex.filter((entry) => matchesQuery(entry.searchText));
 }

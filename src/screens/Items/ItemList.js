@@ -8,11 +8,11 @@ import { PortfolioNotices } from '../../components/PortfolioNotices/PortfolioNot
 import { PullToRefresh } from '../../components/Screen/PullToRefresh.js';
 import { useRefreshPrices } from '../../hooks/usePrices.js';
 import { ItemRow } from './ItemRow.js';
-import { ListTotals } from './ListTotals.js';
 import { styles } from './styles.js';
 
 export function ItemList({
   items,
+  totals,
   sortKey,
   filters,
   selection: { selectedIds, toggleItem },
@@ -58,7 +58,7 @@ export function ItemList({
       ListHeaderComponent={
         <Column gap="sm" style={styles.listHeader}>
           <PortfolioNotices />
-          {items.length > 0 && <ListTotals items={items} />}
+          {items.length > 0 && totals}
         </Column>
       }
       ListEmptyComponent={emptyState}

@@ -6,12 +6,14 @@ import { ItemFilters } from './ItemFilters.js';
 import { ItemList } from './ItemList.js';
 import { ItemsPlaceholder } from './ItemsPlaceholder.js';
 import { ListActions } from './ListActions.js';
+import { ListTotals } from './ListTotals.js';
 import { SelectionActions, SelectionHeader } from './SelectionControls.js';
 import { useItemList } from './useItemList.js';
 
 export function ItemsScreen({ initialFilters, isActive }) {
   const { t } = useTranslation();
-  const { items, hasAnyItem, sortKey, filters, updateFilters } = useItemList(initialFilters);
+  const { itemIndex, matches, items, hasAnyItem, sortKey, filters, updateFilters } =
+    useItemList(initialFilters);
   const selection = useSelection(items);
   useBackHandler(isActive && selection.isSelecting, selection.endSelection);
 
@@ -27,6 +29,7 @@ export function ItemsScreen({ initialFilters, isActive }) {
       {hasAnyItem && <ItemFilters filters={filters} onChange={updateFilters} />}
       <ItemList
         items={items}
+        totals={<ListTotals itemIndex={itemIndex} matches={matches} />}
         sortKey={sortKey}
         filters={filters}
         selection={selection}

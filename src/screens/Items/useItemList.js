@@ -1,5 +1,10 @@
 import { useMemo, useState } from 'react';
-import { DEFAULT_ITEM_FILTERS, buildItemIndex, filterItems } from '../../../core/items/itemList.js';
+import {
+  DEFAULT_ITEM_FILTERS,
+  buildItemIndex,
+  filterItems,
+  searchItemIndex,
+} from '../../../core/items/itemList.js';
 import { useItems } from '../../hooks/usePortfolio.js';
 import { usePreference } from '../../hooks/usePreferences.js';
 import { useGoldEurPerGram } from '../../hooks/usePrices.js';
@@ -14,13 +19,17 @@ export function useItemList(initialFilters) {
   const livePrice = useGoldEurPerGram();
   const eurPerGram = sortKey === 'gain' ? livePrice : null;
 
-  const itemIndex = useMemo(
-    () => buildItemIndex(allItems, { sortKey, settings, eurPerGram }),
-    [allItems, sortKey, settings, eurPerGram],
-  );
-  const items = useMemo(() => filterItems(itemIndex, filters), [itemIndex, filters]);
+  const { query, status, typeGroup, origin } = filters;
+  const itemIndex = useMemo(() => {
+    const filteredItems = filterItems(allItems, { status, typeGroup, origin });
+    return buildItemIndex(filteredItems, { sortKey, settings, eurPerGram });
+  }, [allItems, status, typeGroup, origin, sortKey, settings, eurPerGram]);
+  const matches = useMemo(() => searchItemIndex(itemIndex, query), [itemIndex, query]);
+  const items = useMemo(() => matches.map(({ item }) => item), [matches]);
 
   return {
+    itemIndex,
+    matches,
     items,
     hasAnyItem: allItems.length > 0,
     sortKey,
