@@ -52,7 +52,8 @@ const nodeProject = {
 
 export default {
   testTimeout: 90_000,
-  workerIdleMemoryLimit: '2GB',
+  // A worker with a larger heap needs more than the 500 ms that Jest allows it to exit.
+  workerIdleMemoryLimit: '400MB',
   projects: [
     nodeProject,
     createPhoneProject('ios', iosPreset, ['app']),
