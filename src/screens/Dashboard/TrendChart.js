@@ -7,20 +7,12 @@ import { Column, Row } from '../../components/Layout/Layout.js';
 import { DashedLegend } from '../../components/LineChart/DashedLegend.js';
 import { ExtremeValue } from '../../components/LineChart/ExtremeValue.js';
 import { LineChart } from '../../components/LineChart/LineChart.js';
+import { COST_SERIES, VALUE_SERIES } from '../../components/LineChart/portfolioSeries.js';
 import { RangeSelector } from '../../components/RangeSelector/RangeSelector.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useTrend } from '../../hooks/usePortfolioHistory.js';
 import { usePreference } from '../../hooks/usePreferences.js';
-import { BRAND_COLORS, HERO_COLORS } from '../../theme/colors.js';
 import { TREND_CHART_HEIGHT, styles } from './styles.js';
-
-const VALUE_SERIES = { key: 'marketValueCents', color: BRAND_COLORS.chartGold, hasArea: true };
-const COST_SERIES = {
-  key: 'costCents',
-  color: HERO_COLORS.textMuted,
-  isDashed: true,
-  isStepped: true,
-};
 
 /** A cost line far outside the period's range of values would flatten the value line. */
 function canShowCostLine({ points, low, high }) {

@@ -7,19 +7,11 @@ import { PdfArt } from '../../components/DocumentThumbnail/PdfArt.js';
 import { HeroCard } from '../../components/Hero/HeroCard.js';
 import { Column, Divider, Row } from '../../components/Layout/Layout.js';
 import { LineChart } from '../../components/LineChart/LineChart.js';
+import { COST_SERIES, VALUE_SERIES } from '../../components/LineChart/portfolioSeries.js';
 import { QuoteStatus } from '../../components/QuoteStatus/QuoteStatus.js';
 import { Stat, StatRow } from '../../components/Stat/Stat.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
-import { BRAND_COLORS, HERO_COLORS } from '../../theme/colors.js';
 import { getGainColor } from '../../theme/tones.js';
-
-const VALUE_SERIES = { key: 'marketValueCents', color: BRAND_COLORS.chartGold, hasArea: true };
-const COST_SERIES = {
-  key: 'costCents',
-  color: HERO_COLORS.textMuted,
-  isDashed: true,
-  isStepped: true,
-};
 
 /** The figures that head the PDF. A null `report` is the loading state. */
 export function ReportPreview({ report, showsCosts }) {
