@@ -1,4 +1,5 @@
 import { AppError } from '../errors/appError.js';
+import { BYTES_PER_MEGABYTE, requireFileSizeWithin } from '../units/fileSize.js';
 
 export const ATTACHMENT_KINDS = ['invoice', 'photo', 'origin_doc'];
 export const PDF_MIME_TYPE = 'application/pdf';
@@ -13,10 +14,11 @@ export const EXTENSIONS_BY_MIME_TYPE = {
 };
 export const ATTACHMENT_MIME_TYPES = Object.keys(EXTENSIONS_BY_MIME_TYPE);
 
-const MEGABYTE = 2 ** 20;
-
 /** An attachment has an original file and, if it is an image, a thumbnail. */
-export const MAX_SIZE_BYTES_BY_VARIANT = { original: 15 * MEGABYTE, thumbnail: MEGABYTE };
+export const MAX_SIZE_BYTES_BY_VARIANT = {
+  original: 15 * BYTES_PER_MEGABYTE,
+  thumbnail: BYTES_PER_MEGABYTE,
+};
 export const FILE_VARIANTS = Object.keys(MAX_SIZE_BYTES_BY_VARIANT);
 
 /** Carries an upload's form-encoded `kind` and `name`. A query string would reach request logs. */
@@ -41,12 +43,7 @@ export function getAttachmentField(kind) {
 }
 
 export function requireAllowedSize(sizeBytes, variant) {
-  const maxSizeBytes = MAX_SIZE_BYTES_BY_VARIANT[variant];
-  if (sizeBytes > maxSizeBytes) {
-    throw new AppError('fileTooLarge', `${variant} has ${sizeBytes} bytes, over ${maxSizeBytes}`, {
-      maxMegabytes: maxSizeBytes / MEGABYTE,
-    });
-  }
+  requireFileSizeWithin(sizeBytes, MAX_SIZE_BYTES_BY_VARIANT[variant]);
 }
 
 export function requireAllowedMimeType(mimeType) {

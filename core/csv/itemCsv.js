@@ -1,3 +1,4 @@
+import { getQuantitySold } from '../items/item.js';
 import { calculateItemValue, hasKnownCost } from '../valuation/itemValue.js';
 import { getSellSpreadPct } from '../settings/settings.js';
 import { buildCsv } from './buildCsv.js';
@@ -41,7 +42,7 @@ export function buildItemCsv(items, { language, eurPerGram, settings }) {
     const cells = {
       ...item,
       quantity: item.quantityRemaining,
-      quantitySold: item.quantity - item.quantityRemaining,
+      quantitySold: getQuantitySold(item),
       totalFees: hasKnownCost(item) ? (item.totalFees * item.quantityRemaining) / item.quantity : 0,
       origin: ORIGIN_NAMES[language][item.origin],
       saleValueEur: value && value.saleValueCents / 100,

@@ -1,5 +1,5 @@
 import { roundToCents, splitCents } from '../money/cents.js';
-import { collectErrors } from './fieldValidators.js';
+import { collectErrors, hasErrors } from './fieldValidators.js';
 import { validateSale } from './validateSale.js';
 
 export const MAX_BULK_SALE_ITEM_COUNT = 200;
@@ -33,5 +33,5 @@ export function validateSaleLines(lines, payment, { today }) {
     quantityErrors[item.id] = quantityError;
   }
   const quantities = collectErrors(quantityErrors);
-  return Object.keys(quantities).length > 0 ? { ...errors, quantities } : errors;
+  return hasErrors(quantities) ? { ...errors, quantities } : errors;
 }

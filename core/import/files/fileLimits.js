@@ -1,3 +1,4 @@
-export const BYTES_PER_MEGABYTE = 2 ** 20;
+import { BYTES_PER_MEGABYTE } from '../../units/fileSize.js';
+
 export const MAX_FILE_SIZE_BYTES = 50 * BYTES_PER_MEGABYTE;
 export const MAX_UNPACKED_SIZE_BYTES = 250 * BYTES_PER_MEGABYTE;

@@ -1,6 +1,7 @@
 import { AppError } from '../../errors/appError.js';
+import { requireFileSizeWithin } from '../../units/fileSize.js';
 import { isBlankRow } from '../cells/cell.js';
-import { BYTES_PER_MEGABYTE, MAX_FILE_SIZE_BYTES } from './fileLimits.js';
+import { MAX_FILE_SIZE_BYTES } from './fileLimits.js';
 import { readCsvSheet } from './readCsvSheet.js';
 import { isWorkbook, readWorkbookSheets } from './readWorkbookSheets.js';
 
@@ -9,11 +10,7 @@ import { isWorkbook, readWorkbookSheets } from './readWorkbookSheets.js';
  * `rows[index]` holds the cells (see cells/cell.js) of row number `index + 1`.
  */
 export function readSheets(bytes) {
-  if (bytes.length > MAX_FILE_SIZE_BYTES) {
-    throw new AppError('fileTooLarge', `the file exceeds ${MAX_FILE_SIZE_BYTES} bytes`, {
-      maxMegabytes: MAX_FILE_SIZE_BYTES / BYTES_PER_MEGABYTE,
-    });
-  }
+  requireFileSizeWithin(bytes.length, MAX_FILE_SIZE_BYTES);
   const sheets = readAllSheets(bytes).filter(({ rows }) => !rows.every(isBlankRow));
   if (sheets.length === 0) {
     throw new AppError('spreadsheetEmpty', 'the file has no cells');

@@ -1,10 +1,11 @@
 import { unzipSync, zipSync } from 'fflate';
 import { SSF, read } from 'xlsx';
 import { AppError } from '../../errors/appError.js';
+import { BYTES_PER_MEGABYTE } from '../../units/fileSize.js';
 import { findCurrency } from '../cells/currency.js';
 import { convertSerialToDate } from '../cells/date.js';
 import { findWeightUnit } from '../cells/weight.js';
-import { BYTES_PER_MEGABYTE, MAX_UNPACKED_SIZE_BYTES } from './fileLimits.js';
+import { MAX_UNPACKED_SIZE_BYTES } from './fileLimits.js';
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 // XLS files and password-protected XLSX files are compound files.

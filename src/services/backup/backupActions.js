@@ -1,13 +1,14 @@
 import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { parseBackup, serializeBackup } from '../../../core/backup/backupFile.js';
 import { getLatestCurrentDate, getLocalDate } from '../../../core/dates/calendarDate.js';
+import { BYTES_PER_MEGABYTE } from '../../../core/units/fileSize.js';
 import { selectItems, selectSales, selectSettings } from '../../store/portfolioSelectors.js';
 import { selectReplica } from '../../store/replicaSlice.js';
 import { pickFileBytes } from '../storage/pickFile.js';
 import { shareContent } from '../storage/shareFile.js';
 import { getServerTimeMs } from '../sync/serverTime.js';
 
-const MAX_BACKUP_SIZE_BYTES = 100 * 2 ** 20;
+const MAX_BACKUP_SIZE_BYTES = 100 * BYTES_PER_MEGABYTE;
 
 /** Opens the share sheet for a backup of the current view, unsynced edits included. */
 export function exportBackup(services) {

@@ -1,4 +1,4 @@
-import { AppError } from '../../../core/errors/appError.js';
+import { requireFileSizeWithin } from '../../../core/units/fileSize.js';
 
 /**
  * Lets the user pick a file. Returns `{ name, mimeType, bytes }`, or null if they cancel.
@@ -10,11 +10,7 @@ export async function pickFileBytes({ filePicker, fileSystem }, { mimeTypes, max
     return null;
   }
   try {
-    if (file.sizeBytes > maxSizeBytes) {
-      throw new AppError('fileTooLarge', `sizeBytes ${file.sizeBytes} exceeds ${maxSizeBytes}`, {
-        maxMegabytes: Math.round(maxSizeBytes / 2 ** 20),
-      });
-    }
+    requireFileSizeWithin(file.sizeBytes, maxSizeBytes);
     return {
       name: file.name,
       mimeType: file.mimeType,
